@@ -1,0 +1,10 @@
+export * from "./account";
+export * from "./analysis";
+export * from "./errors";
+export * from "./inputs";
+export * from "./limits";
+export * from "./passage";
+export * from "./practice";
+export * from "./routes";
+export * from "./sentence";
+export type * from "./recognition";
