@@ -3,4 +3,5 @@ export * from "./codes";
 export * from "./morphology-terms";
 export * from "./syntax-terms";
 export * from "./tags";
+export * from "./text";
 export type * from "./types";

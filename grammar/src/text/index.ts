@@ -1,0 +1,4 @@
+export { removeDiacritics } from "./characters";
+export { createLookupKey } from "./lookup-key";
+export { splitSentences } from "./split-sentences";
+export { splitWords } from "./split-words";
