@@ -1,0 +1,88 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactNode } from "react";
+import { useTheme } from "@/lib/contexts/theme-context";
+
+const GLYPHS = {
+  account: "account-circle-outline",
+  add: "plus",
+  back: "arrow-left",
+  camera: "camera-outline",
+  check: "check",
+  close: "close",
+  collapse: "chevron-up",
+  confirmed: "check-decagram-outline",
+  construction: "format-underline",
+  crop: "crop",
+  delete: "trash-can-outline",
+  download: "cloud-download-outline",
+  draft: "file-document-edit-outline",
+  dropdown: "menu-down",
+  edit: "pencil-outline",
+  error: "alert-circle-outline",
+  expand: "chevron-down",
+  export: "export-variant",
+  externalLink: "open-in-new",
+  favorite: "star",
+  filter: "filter-variant",
+  forward: "arrow-right",
+  gallery: "image-outline",
+  generated: "creation",
+  history: "history",
+  info: "information-outline",
+  keyboard: "keyboard-outline",
+  library: "bookshelf",
+  licenses: "scale-balance",
+  lock: "lock-outline",
+  mail: "email-outline",
+  more: "dots-vertical",
+  next: "chevron-right",
+  notFavorite: "star-outline",
+  offline: "cloud-off-outline",
+  passwordHidden: "eye-off-outline",
+  passwordShown: "eye-outline",
+  paste: "content-paste",
+  pdf: "file-pdf-box",
+  plus: "crown-outline",
+  previous: "chevron-left",
+  privacy: "shield-check-outline",
+  progress: "chart-bar",
+  quiz: "account-voice",
+  radioOff: "radiobox-blank",
+  radioOn: "radiobox-marked",
+  recognized: "text-recognition",
+  retry: "refresh",
+  search: "magnify",
+  send: "arrow-up",
+  settings: "cog-outline",
+  signOut: "logout",
+  sort: "sort",
+  steps: "stairs",
+  stop: "stop",
+  study: "school-outline",
+  success: "check-circle-outline",
+  sync: "cloud-sync-outline",
+  table: "table",
+  textSize: "format-size",
+  theme: "theme-light-dark",
+  tutor: "chat-question-outline",
+  undo: "undo",
+  unlimited: "infinity",
+  vocabulary: "book-alphabet",
+  warning: "alert-outline",
+} as const;
+export type IconName = keyof typeof GLYPHS;
+
+type Props = { name: IconName; size?: number; color?: string };
+
+/** Decorative: the control or the text beside it carries the accessible name. */
+export function Icon({ name, size = 24, color }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={GLYPHS[name]}
+      size={size}
+      color={color ?? colors.text}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/lib/theme/theme";
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+/** A screen opened by a link has no history, so it falls back to Library. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+/** A back arrow, with `children` as actions on the right. */
+export function TopBar({
+  onBack = goBack,
+  children,
+}: PropsWithChildren<{ onBack?: () => void }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="back" label={t("back")} onPress={onBack} />
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** The header of a tab: its title, with `children` as actions on the right. */
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View style={[styles.bar, styles.tabBar]}>
+      <ScreenTitle title={title} />
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+  return (
+    <View style={styles.titles}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {subtitle ? <AppText color="textMuted">{subtitle}</AppText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 56,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    paddingHorizontal: SPACING.xs,
+  },
+  tabBar: { minHeight: 60, paddingLeft: SPACING.lg },
+  actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
+  titles: { gap: SPACING.xs },
+});

@@ -1,0 +1,11 @@
+import { ApiError } from "@/lib/services/api";
+import { i18n } from "./i18n";
+
+/** An error whose message is already Italian and meant for the student. */
+export class LocalizedError extends Error {}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError)
+    return error.code === "offline" ? i18n.t("offline") : error.message;
+  return error instanceof LocalizedError ? error.message : i18n.t("unexpectedError");
+}
