@@ -1,0 +1,33 @@
+import { expect, test } from "vitest";
+import { createSentence } from "../../../test/fixtures/sentences";
+import { buildReadingRows, findRowIndex, type ReadingRow } from "./reading-rows";
+
+const SENTENCES = [0, 1, 2].map((index) => createSentence("a".repeat(250), [], { index }));
+
+function summarizeRows(rows: ReadingRow[]) {
+  return rows.map((row) => `${row.kind} ${row.sentences.map(({ index }) => index).join(",")}`);
+}
+
+test("a narrow whole-text view lists the original before the translation", () => {
+  expect(summarizeRows(buildReadingRows(SENTENCES, "whole", false))).toEqual([
+    "original 0,1",
+    "original 2",
+    "translation 0,1",
+    "translation 2",
+  ]);
+});
+
+test("a wide whole-text view has one row a paragraph", () => {
+  expect(summarizeRows(buildReadingRows(SENTENCES, "whole", true))).toEqual([
+    "parallel 0,1",
+    "parallel 2",
+  ]);
+});
+
+test("a sentence is found in the row of its original", () => {
+  expect(findRowIndex(buildReadingRows(SENTENCES, "whole", false), 2)).toBe(1);
+});
+
+test("a sentence index out of range falls back to the first row", () => {
+  expect(findRowIndex(buildReadingRows(SENTENCES, "sentences", false), 9)).toBe(0);
+});

@@ -1,0 +1,49 @@
+import type { Sentence } from "@chiosa/contract";
+
+export type ReadingView = "sentences" | "whole";
+
+/** One item of the virtualized list. A `parallel` row sets a paragraph beside its translation. */
+export type ReadingRow = {
+  kind: "sentence" | "original" | "translation" | "parallel";
+  sentences: [Sentence, ...Sentence[]];
+};
+
+/** Bounds the size of a row, so that a long passage mounts a part at a time. */
+const PARAGRAPH_MAX_LENGTH = 600;
+
+function groupParagraphs(sentences: Sentence[]): ReadingRow["sentences"][] {
+  const paragraphs: ReadingRow["sentences"][] = [];
+  let paragraphLength = 0;
+  for (const sentence of sentences) {
+    const paragraph = paragraphs.at(-1);
+    paragraphLength += sentence.original.length;
+    if (paragraph && paragraphLength <= PARAGRAPH_MAX_LENGTH) {
+      paragraph.push(sentence);
+    } else {
+      paragraphs.push([sentence]);
+      paragraphLength = sentence.original.length;
+    }
+  }
+  return paragraphs;
+}
+
+export function buildReadingRows(
+  sentences: Sentence[],
+  view: ReadingView,
+  isWide: boolean,
+): ReadingRow[] {
+  if (view === "sentences") {
+    return sentences.map((sentence) => ({ kind: "sentence", sentences: [sentence] }));
+  }
+  const kinds = isWide ? (["parallel"] as const) : (["original", "translation"] as const);
+  const paragraphs = groupParagraphs(sentences);
+  return kinds.flatMap((kind) => paragraphs.map((paragraph) => ({ kind, sentences: paragraph })));
+}
+
+/** The first row that holds the sentence, or 0 when the passage no longer has it. */
+export function findRowIndex(rows: ReadingRow[], sentenceIndex: number): number {
+  const rowIndex = rows.findIndex((row) =>
+    row.sentences.some(({ index }) => index === sentenceIndex),
+  );
+  return Math.max(rowIndex, 0);
+}

@@ -1,0 +1,82 @@
+import type { Sentence } from "@chiosa/contract";
+import type { LogicalFunction } from "@chiosa/grammar";
+import {
+  findWord,
+  hasToken,
+  listTokenIndexes,
+  listWords,
+  type AnalyzedWord,
+} from "@/lib/word/analyzed-word";
+import { quoteTokens } from "../text/written-words";
+
+export const STEP_NAMES = [
+  "verbs",
+  "clauses",
+  "subjects",
+  "complements",
+  "wordOrder",
+  "literal",
+  "translation",
+] as const;
+export type StepName = (typeof STEP_NAMES)[number];
+
+export type StepEntry = {
+  text: string;
+  /** Absent when the word is implied and does not stand in the text. */
+  word?: AnalyzedWord;
+  /** The verb of a subject, or the word that a complement depends on. */
+  head?: AnalyzedWord;
+};
+
+/** Words with these functions are quoted inside the phrase of their head: in magna silva. */
+const MODIFIER_FUNCTIONS: LogicalFunction[] = ["attributo", "articolo", "preposizione"];
+
+const NON_COMPLEMENT_FUNCTIONS: LogicalFunction[] = [
+  ...MODIFIER_FUNCTIONS,
+  "soggetto",
+  "predicato",
+  "copula",
+  "servile",
+  "infinito_retto",
+  "negazione",
+  "coordinante",
+  "subordinante",
+  "particella",
+  "indeterminata",
+];
+
+function listPhrases(sentence: Sentence, isMatch: (word: AnalyzedWord) => boolean): StepEntry[] {
+  const words = listWords(sentence);
+  const modifiers = words.filter((word) => MODIFIER_FUNCTIONS.includes(word.function));
+  return words.filter(isMatch).map((word) => {
+    const phrase = [word, ...modifiers.filter(({ headIndex }) => hasToken(word, headIndex))];
+    return {
+      text: quoteTokens(sentence, phrase.flatMap(listTokenIndexes)),
+      word,
+      head: findWord(sentence, word.headIndex),
+    };
+  });
+}
+
+export function listVerbs(sentence: Sentence): StepEntry[] {
+  const verbs = listWords(sentence).filter((word) => word.token.pos === "verb");
+  return [
+    ...verbs.map((word) => ({ text: word.surface, word })),
+    ...sentence.clauses.flatMap(({ impliedVerb }) => (impliedVerb ? { text: impliedVerb } : [])),
+  ];
+}
+
+export function listSubjects(sentence: Sentence): StepEntry[] {
+  const verbs = listVerbs(sentence).flatMap(({ word }) => word ?? []);
+  const impliedSubjects = sentence.clauses.flatMap(({ impliedSubject, tokenIndexes }) => {
+    if (!impliedSubject) return [];
+    const clauseVerbs = verbs.filter((verb) => tokenIndexes.includes(verb.token.index));
+    const finiteVerb = clauseVerbs.find((verb) => verb.features.person !== undefined);
+    return { text: impliedSubject, head: finiteVerb ?? clauseVerbs[0] };
+  });
+  return [...listPhrases(sentence, (word) => word.function === "soggetto"), ...impliedSubjects];
+}
+
+export function listComplements(sentence: Sentence): StepEntry[] {
+  return listPhrases(sentence, (word) => !NON_COMPLEMENT_FUNCTIONS.includes(word.function));
+}

@@ -1,0 +1,94 @@
+import type { Sentence, Token } from "@chiosa/contract";
+import {
+  describeFeatures,
+  FUNCTION_TERMS,
+  PART_OF_SPEECH_TERMS,
+  pickFeatures,
+  type Features,
+  type Language,
+  type LogicalFunction,
+  type Reading,
+} from "@chiosa/grammar";
+
+/** The unit that a student parses: one token, or all tokens of a compound form (profectus est). */
+export type AnalyzedWord = {
+  /** Carries the lemma and the meaning. In a compound form, the participle. */
+  token: Token;
+  /** All tokens of the word, in text order. */
+  members: Token[];
+  surface: string;
+  features: Features;
+  function: LogicalFunction;
+  headIndex: number | null;
+  isCorrected: boolean;
+};
+
+export function resolveWord(sentence: Sentence, token: Token): AnalyzedWord {
+  const compoundForm = sentence.compoundForms.find((form) =>
+    form.tokenIndexes.includes(token.index),
+  );
+  const members = compoundForm
+    ? sentence.tokens.filter(({ index }) => compoundForm.tokenIndexes.includes(index))
+    : [token];
+  const lexicalToken = members.find((member) => member.case !== undefined) ?? token;
+  // Either the participle or the auxiliary may hold the link to the rest of the sentence.
+  const rootToken =
+    [lexicalToken, ...members].find(
+      ({ headIndex }) => !members.some((member) => member.index === headIndex),
+    ) ?? lexicalToken;
+  return {
+    token: lexicalToken,
+    members,
+    surface: members.map((member) => member.surface).join(" "),
+    features: pickFeatures(compoundForm ?? token),
+    function: rootToken.function,
+    headIndex: rootToken.headIndex,
+    isCorrected: sentence.wordCorrections.some(
+      ({ tokenIndex }) => tokenIndex === lexicalToken.index,
+    ),
+  };
+}
+
+export function findWord(sentence: Sentence, tokenIndex: number | null): AnalyzedWord | undefined {
+  const token = tokenIndex === null ? undefined : sentence.tokens[tokenIndex];
+  return token && resolveWord(sentence, token);
+}
+
+/** Every word of the sentence in text order. A compound form is listed once. */
+export function listWords(sentence: Sentence): AnalyzedWord[] {
+  return sentence.tokens.flatMap((token) => {
+    const word = resolveWord(sentence, token);
+    return word.members[0] === token ? word : [];
+  });
+}
+
+export function hasToken(word: AnalyzedWord, tokenIndex: number | null): boolean {
+  return word.members.some((member) => member.index === tokenIndex);
+}
+
+export function listTokenIndexes(word: AnalyzedWord): number[] {
+  return word.members.map((member) => member.index);
+}
+
+export function listDependents(sentence: Sentence, word: AnalyzedWord): AnalyzedWord[] {
+  return listWords(sentence).filter((candidate) => hasToken(word, candidate.headIndex));
+}
+
+/** The tokens that share a written word with `token`, itself included: populus and que. */
+export function listWrittenParts(sentence: Sentence, token: Token): Token[] {
+  return sentence.tokens.filter(({ start }) => start === token.start);
+}
+
+/** The parse of a reading, or its part of speech when it does not inflect. */
+export function describeReading(language: Language, reading: Omit<Reading, "lemma">): string {
+  return describeFeatures(language, reading) || PART_OF_SPEECH_TERMS[reading.pos];
+}
+
+export function describeParse(language: Language, word: AnalyzedWord): string {
+  return describeReading(language, { pos: word.token.pos, ...word.features });
+}
+
+/** Undefined when no function is claimed. */
+export function describeFunction(word: { function: LogicalFunction }): string | undefined {
+  return word.function === "indeterminata" ? undefined : FUNCTION_TERMS[word.function];
+}

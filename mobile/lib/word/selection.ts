@@ -1,0 +1,59 @@
+import type { Sentence } from "@chiosa/contract";
+import { findWord, hasToken, listDependents, listTokenIndexes } from "./analyzed-word";
+
+export type WordSelection = { sentenceIndex: number; tokenIndex: number };
+export type ConstructionSelection = { sentenceIndex: number; constructionId: string };
+/** What the sheet shows and the text highlights. */
+export type Selection = WordSelection | ConstructionSelection;
+
+export type Highlight = "selected" | "head" | "related";
+
+/** The highlight of each token, by index, for a `selection` inside `sentence`. */
+export function getHighlights(
+  sentence: Sentence,
+  selection: Selection | null,
+): Map<number, Highlight> {
+  const highlights = new Map<number, Highlight>();
+  function setHighlight(highlight: Highlight, tokenIndexes: number[] = []): void {
+    for (const index of tokenIndexes) highlights.set(index, highlight);
+  }
+
+  if (selection === null) return highlights;
+  if ("constructionId" in selection) {
+    const construction = sentence.constructions.find(({ id }) => id === selection.constructionId);
+    setHighlight("related", construction?.tokenIndexes);
+    return highlights;
+  }
+
+  const word = findWord(sentence, selection.tokenIndex);
+  if (word === undefined) return highlights;
+  const head = findWord(sentence, word.headIndex);
+  setHighlight("related", listDependents(sentence, word).flatMap(listTokenIndexes));
+  setHighlight("head", head && listTokenIndexes(head));
+  setHighlight("selected", listTokenIndexes(word));
+  return highlights;
+}
+
+/** Null for every sentence but the selected one, so memoized sentences keep their props. */
+export function narrowSelection(selection: Selection | null, sentence: Sentence): Selection | null {
+  return selection?.sentenceIndex === sentence.index ? selection : null;
+}
+
+/** The words before and after `selection`, across sentences. */
+export function findAdjacentWords(
+  sentences: Sentence[],
+  { sentenceIndex, tokenIndex }: WordSelection,
+): { previous?: WordSelection; next?: WordSelection } {
+  let previous: WordSelection | undefined;
+  for (const sentence of sentences) {
+    const word = sentence.index === sentenceIndex ? findWord(sentence, tokenIndex) : undefined;
+    for (const token of sentence.tokens) {
+      if (word && hasToken(word, token.index)) continue;
+      const candidate = { sentenceIndex: sentence.index, tokenIndex: token.index };
+      const isAfter = word ? token.index > tokenIndex : sentence.index > sentenceIndex;
+      if (isAfter) return { previous, next: candidate };
+      previous = candidate;
+    }
+  }
+  return { previous };
+}
