@@ -1,0 +1,1 @@
+export { createWebViewTextReader } from "./web-view/web-view-text-reader";
