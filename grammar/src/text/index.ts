@@ -1,4 +1,12 @@
+export { findCreditedAuthor } from "./authors";
 export { removeDiacritics } from "./characters";
+export { cleanPastedText, type CleanedText } from "./clean-pasted-text";
+export { cutText } from "./cut-text";
+export { isItalianLine } from "./italian";
+export { joinLines } from "./join-lines";
+export { isRomanNumeral } from "./latin-abbreviations";
 export { createLookupKey } from "./lookup-key";
+export { createSearchKey } from "./search-key";
 export { splitSentences } from "./split-sentences";
 export { splitWords } from "./split-words";
+export { findTextProblem, guessLanguage, type TextProblem } from "./text-problem";
