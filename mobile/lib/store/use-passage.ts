@@ -1,0 +1,46 @@
+import type { Passage } from "@chiosa/contract";
+import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { shallowEqual } from "react-redux";
+import { applyMutations } from "@/lib/sync/mutation";
+import { getPassageQueryKey } from "./query-client";
+import { selectEntriesById, selectPendingMutations } from "./selectors";
+import { useUserSelector, useUserSession } from "./store-context";
+import { useIsOnline } from "./use-is-online";
+
+export type PassageState = {
+  /** Pending edits are applied. Corrections are listed in each sentence, not yet applied. */
+  passage: Passage | undefined;
+  status: "loading" | "available" | "not_downloaded" | "missing" | "error";
+};
+
+export function usePassage(id: string): PassageState {
+  const { userId, repository, actions } = useUserSession();
+  const isOnline = useIsOnline();
+  const mutations = useUserSelector((state) => selectPendingMutations(state, id), shallowEqual);
+  const isListed = useUserSelector((state) => selectEntriesById(state).has(id));
+  const hasSynced = useUserSelector((state) => state.catalog.feedRevision !== null);
+
+  const stored = useQuery({
+    queryKey: getPassageQueryKey(userId, id),
+    queryFn: () => repository.readStoredPassage(id),
+    staleTime: Infinity,
+  });
+  const passage = useMemo(
+    () => applyMutations(stored.data ?? undefined, mutations),
+    [stored.data, mutations],
+  );
+  // An absent or unreadable record does not wait for its turn in the background download.
+  const download = useQuery({
+    queryKey: [userId, "download", id],
+    queryFn: () => actions.refreshPassage(id).then(() => null),
+    enabled: isOnline && isListed && !passage && !stored.isPending,
+    gcTime: 0,
+  });
+
+  if (passage) return { passage, status: "available" };
+  if (!isListed && hasSynced) return { passage, status: "missing" };
+  if (stored.isPending) return { passage, status: "loading" };
+  if (isOnline) return { passage, status: download.isError ? "error" : "loading" };
+  return { passage, status: stored.isError ? "error" : "not_downloaded" };
+}
