@@ -10,7 +10,7 @@ export const LETTERS = String.raw`${LATIN_LETTERS}${GREEK_LETTERS}\u0400-\u045F`
 export const COMBINING_MARKS = String.raw`\u0300-\u036F`;
 
 /** Everything that is typed or printed for an elision mark. */
-export const APOSTROPHES = String.raw`'\u0060\u00B4\u02B9\u02BC\u0384\u1FBD\u1FBF\u1FFD\u2019\u2032`;
+export const APOSTROPHES = String.raw`'\u0060\u00B4\u02B9\u02BC\u0384\u1FBD\u1FBF\u1FFD\u2018\u2019\u2032`;
 /** Breathings and accents that older encodings place before a capital as separate characters. */
 export const SPACING_DIACRITICS = String.raw`\u02BD\u0384\u1FBD\u1FBF\u1FCD-\u1FCF\u1FDD-\u1FDF\u1FFE`;
 
@@ -19,6 +19,12 @@ export const INVISIBLES = String.raw`\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEF
 /** Hyphen-minus, soft hyphen, the not sign of scanned books, and the two Unicode hyphens. */
 export const HYPHENS = String.raw`\-\u00AD\u00AC\u2010\u2011`;
 export const SUPERSCRIPT_DIGITS = String.raw`\u00B2\u00B3\u00B9\u2070\u2074-\u2079`;
+
+/**
+ * Not a class but a whole pattern: the hyphen and space in "muni- verunt", left by a viewer that
+ * copies a line break as a space. It skips the second of a pair of dashes: "dux -ut aiunt- venit".
+ */
+export const FLATTENED_HYPHEN = String.raw`-(?<!\s-[^.-]{1,100}-) (?=[a-zα-ω])`;
 
 const COMBINING_MARK_PATTERN = new RegExp(`[${COMBINING_MARKS}]`, "g");
 const LETTER_PATTERN = new RegExp(`[${LETTERS}]`);

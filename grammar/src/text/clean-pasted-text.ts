@@ -1,5 +1,5 @@
 import { findCreditedAuthor } from "./authors";
-import { INVISIBLES, LETTERS, hasLetter, startsWithCapital } from "./characters";
+import { FLATTENED_HYPHEN, INVISIBLES, LETTERS, hasLetter, startsWithCapital } from "./characters";
 import { countWordsByLanguage, isItalianLine } from "./italian";
 import { joinLines } from "./join-lines";
 import { removeReferenceMarks } from "./reference-marks";
@@ -18,9 +18,9 @@ const MAX_TITLE_LENGTH = 80;
 const INVISIBLE = new RegExp(`[${INVISIBLES}]`, "g");
 /** Control characters, lone surrogates and the placeholders for lost characters. */
 const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}\uFFFC\uFFFD]/gu;
-/** A PDF viewer that copies a line break as a space leaves "muni- verunt". */
-const HYPHEN_BEFORE_SPACE = new RegExp(`(?<=[${LETTERS}])- (?=[a-zα-ω])`, "g");
-const DASH_BEFORE_WORD = new RegExp(` -[ ${LETTERS}]`);
+const HYPHEN_INSIDE_WORD = new RegExp(`([${LETTERS}])${FLATTENED_HYPHEN}`, "g");
+/** A blank line before a lower-case letter is a page break, not the end of a paragraph. */
+const PAGE_BREAK = /(?<=[^.;!?»”\n])\n{2,}(?=[a-zα-ω])/g;
 const TRAILING_PARENTHESIS = / (\([^()]*\))\.?$/;
 
 function normalizeCharacters(text: string): string {
@@ -53,8 +53,8 @@ function startsWithTitle([firstLine = "", secondLine]: string[]): boolean {
   if (!isSetApart && !startsWithCapital(secondLine)) return false;
   if (isItalianLine(firstLine)) return true;
 
-  const { shared, ancient } = countWordsByLanguage(firstLine);
-  return ancient === 0 && !/[.!?]$/.test(firstLine) && (isSetApart || shared > 0);
+  if (countWordsByLanguage(firstLine).ancient > 0 || /[.!?]$/.test(firstLine)) return false;
+  return isSetApart || firstLine.includes(" di ");
 }
 
 function isPassageLine(line: string): boolean {
@@ -82,17 +82,12 @@ function findPassageStart(lines: string[], hasTitle: boolean): number {
   });
 }
 
-function cleanParagraph(paragraph: string): string {
-  const text = joinLines(paragraph.split("\n"));
-  // Where hyphens serve as dashes ("Caesar -ut aiunt- venit"), none of them splits a word.
-  return DASH_BEFORE_WORD.test(text) ? text : text.replace(HYPHEN_BEFORE_SPACE, "");
-}
-
 function cleanLines(lines: string[]): string {
   return removeReferenceMarks(lines.join("\n"))
-    .replace(/(?<=[^.;!?»”\n])\n{2,}(?=[a-zα-ω])/g, "\n")
+    .replace(PAGE_BREAK, "\n")
+    .replace(HYPHEN_INSIDE_WORD, "$1")
     .split(/\n{2,}/)
-    .map(cleanParagraph)
+    .map((paragraph) => joinLines(paragraph.split("\n")))
     .filter((paragraph) => paragraph !== "")
     .join("\n\n");
 }

@@ -1,4 +1,10 @@
-import { LATIN_LETTERS, GREEK_LETTERS, createWordSet, removeDiacritics } from "./characters";
+import {
+  GREEK_LETTERS,
+  HYPHENS,
+  LATIN_LETTERS,
+  createWordSet,
+  removeDiacritics,
+} from "./characters";
 
 /** Frequent Italian words that are not Latin forms. An elided word keeps its apostrophe. */
 const ITALIAN_WORDS = createWordSet(`
@@ -17,6 +23,7 @@ const ITALIAN_SPELLING =
 const LATIN_SPELLING = /([bcmstx]|ae|que|[ou]r|[^p]er|[^ae]d|men)$/;
 
 const WORD_PATTERN = new RegExp(`[${LATIN_LETTERS}]+'?|[${GREEK_LETTERS}]+`, "g");
+const HYPHEN_PATTERN = new RegExp(String.raw`[${HYPHENS}]\s*`, "g");
 const GREEK_LETTER = new RegExp(`[${GREEK_LETTERS}]`);
 
 export type WordCounts = { italian: number; shared: number; ancient: number };
@@ -24,7 +31,10 @@ export type WordCounts = { italian: number; shared: number; ancient: number };
 /** Counts the words that point to Italian, to Latin or Greek, or to Italian only weakly. */
 export function countWordsByLanguage(text: string): WordCounts {
   const counts: WordCounts = { italian: 0, shared: 0, ancient: 0 };
-  const words = text.normalize("NFC").toLowerCase().replace(/’/g, "'").match(WORD_PATTERN) ?? [];
+  // The halves of a hyphenated word could pass for Italian articles: puel-la.
+  const unhyphenatedText = text.replace(HYPHEN_PATTERN, "");
+  const words =
+    unhyphenatedText.normalize("NFC").toLowerCase().replace(/’/g, "'").match(WORD_PATTERN) ?? [];
   for (const word of words) {
     if (ITALIAN_WORDS.has(word)) counts.italian += 1;
     else if (SHARED_WORDS.has(word)) counts.shared += 1;

@@ -51,8 +51,8 @@ export function isAbbreviationPeriod(words: readonly { text: string }[], index: 
   const nextKey = getKey(1);
   const isBeforeCapital = startsWithCapital(getText(1));
 
-  // A run of initials: S. P. Q. R., a. C. n.
-  if (key.length === 1 && nextKey.length === 1) return true;
+  // Inside a run of initials: S. V. B. E., a. C. n.
+  if ([getKey(-1), key, nextKey].every(({ length }) => length === 1)) return true;
   if (key === "non" || key === "id") return isCalendarDay(key, nextKey);
   if (isRomanNumeral(word)) {
     if (!isBeforeCapital || isCalendarDay(nextKey, getKey(2))) return true;
@@ -63,5 +63,7 @@ export function isAbbreviationPeriod(words: readonly { text: string }[], index: 
     (PRAENOMINA.has(key) && startsWithCapital(word)) ||
     MONTHS.has(key) ||
     OTHER_ABBREVIATIONS.has(key);
-  return isAbbreviation && !(isBeforeCapital && SENTENCE_OPENERS.has(nextKey));
+  const isBeforeDate = isRomanNumeral(getText(1)) || isCalendarDay(nextKey, getKey(2));
+  const isBeforeSentence = isBeforeCapital && SENTENCE_OPENERS.has(nextKey) && !isBeforeDate;
+  return isAbbreviation && !isBeforeSentence;
 }

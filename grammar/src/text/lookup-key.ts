@@ -26,7 +26,7 @@ const IOTA_SUBSCRIPT = "\u0345";
 const ELISION_MARK = "\u2019";
 
 const TRAILING_APOSTROPHE = new RegExp(`[${APOSTROPHES}]$`);
-const APHAERESIS_MARK = new RegExp(`^[${APOSTROPHES}‘](?=[βγδζθκλμνξπσςτφχψ])`);
+const APHAERESIS_MARK = new RegExp(`^[${APOSTROPHES}](?=[βγδζθκλμνξπσςτφχψ])`);
 
 function createLatinKey(word: string): string {
   const letters = /^[A-Za-z]*$/.test(word)

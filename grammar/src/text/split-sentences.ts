@@ -13,7 +13,9 @@ import { splitWords } from "./split-words";
 /** The Greek question mark is typed as a semicolon or as U+037E. A raised dot ends no sentence. */
 const TERMINATOR: Record<Language, RegExp> = { la: /[.!?…]/, grc: /[.!?…;\u037E]/ };
 const ELLIPSIS = /…|\. ?\./;
-const CLOSING_MARK = /[»”’"')\]]/;
+const CLOSING_MARK = /[»”’"')\]—–]/;
+/** The only terminator belongs to an aside or an omission: "(quis nescit?)", "[...]". */
+const BRACKETED_TERMINATOR = /^([!?]\)|[\s,]*[([<][.… ]+[)\]>])[^.!?]*$/;
 /** A terminator with the further stops, closing marks and footnote marks that stay with it. */
 const SENTENCE_TAIL = new RegExp(
   String.raw`^(?:\s*[.!?…;\u037E»”)\]⟩]|[’"'“>†](?=\s|[.»”])|[*${SUPERSCRIPT_DIGITS}]|\(\d+\)|\[\d+\]|\d+(?=\s))+`,
@@ -24,6 +26,12 @@ const PARAGRAPH_BREAK = /^[^\S\n]*\n[^\S\n]*(\n|\d+[.)]\s)/;
 const REPORTING_VERBS = createWordSet(`
   inquit inquam inquis inquiunt inquies inquiet ait
   εφη εφην εφασαν ηρετο ηρωτα ηρωτησε ηρωτησεν ειπε ειπεν φησι φησιν`);
+const REPORTING_FORMULA = /^(η δ. (ος|η)|ην δ. εγω)$/;
+
+function startsWithReportingVerb(words: TextSpan[]): boolean {
+  const texts = words.map((word) => removeDiacritics(word.text));
+  return REPORTING_VERBS.has(texts[0] ?? "") || REPORTING_FORMULA.test(texts.join(" "));
+}
 
 /** The position between `words[index]` and the next word, and the `separator` text that fills it. */
 type Gap = { words: TextSpan[]; index: number; separator: string; isAfterFirstWord: boolean };
@@ -36,6 +44,7 @@ function endsSentence(language: Language, gap: Gap, punctuation: string): boolea
   const isBeforeCapital = startsWithCapital(nextWord);
 
   if (/^[^\d\s]*[,:]/.test(punctuation)) return false;
+  if (BRACKETED_TERMINATOR.test(separator)) return false;
   if (ELLIPSIS.test(punctuation)) return isBeforeCapital;
   if (separator.startsWith(".")) {
     // A chapter number or a speaker's label: "XII. Flumen est", "ΣΩ. τί λέγεις;".
@@ -43,10 +52,10 @@ function endsSentence(language: Language, gap: Gap, punctuation: string): boolea
     if (gap.isAfterFirstWord && isLabel) return false;
     return language === "grc" || !isAbbreviationPeriod(words, index);
   }
-  // A period inside a number or after an ordinal: "10.000 milites".
-  if (punctuation.startsWith(".")) return isBeforeCapital || !/^[^.]*\d\./.test(separator);
+  // A period inside a number: "10.000 milites".
+  if (punctuation.startsWith(".")) return !/^[^.]*\d\.\d[^.]*$/.test(separator);
   if (isBeforeCapital) return true;
-  if (REPORTING_VERBS.has(removeDiacritics(nextWord))) return false;
+  if (startsWithReportingVerb(words.slice(index + 1, index + 4))) return false;
   // Greek editions start sentences in lower case, so only Latin can rely on the missing capital.
   return language === "grc" || !CLOSING_MARK.test(punctuation);
 }

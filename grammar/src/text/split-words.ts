@@ -3,6 +3,7 @@ import type { TextSpan } from "../types";
 import {
   APOSTROPHES,
   COMBINING_MARKS,
+  FLATTENED_HYPHEN,
   HYPHENS,
   INVISIBLES,
   LETTERS,
@@ -18,11 +19,16 @@ const LINE_END_HYPHEN = String.raw`[${HYPHENS}](?:[ \t]+\d+)?[^\S\r\n]*[\r\n\u20
 const EDITORIAL_BRACKETS = String.raw`\[\]<>{}⟨⟩\u2329\u232A\u3008\u3009⟦⟧`;
 /** Parentheses join only when they close in the same word: co(n)sul, but not dixit(ut aiunt). */
 const EXPANSION = String.raw`\(${LETTER_RUN}\)(?:${LETTER_RUN})?`;
-const JOINER = `(?:${LINE_END_HYPHEN}|[${INVISIBLES}${EDITORIAL_BRACKETS}]+)`;
-const WORD_PATTERN = new RegExp(`${LETTER_RUN}(?:${JOINER}${LETTER_RUN}|${EXPANSION})*`, "g");
+const JOINER = `(?:${LINE_END_HYPHEN}|${FLATTENED_HYPHEN}|[${INVISIBLES}${EDITORIAL_BRACKETS}]+)`;
+/** The letter of a page reference, such as 327a, is not a word. */
+const NOT_SECTION_LETTER = String.raw`(?!(?<=\d)[a-e](?![${LETTERS}]))`;
+const WORD_PATTERN = new RegExp(
+  `${NOT_SECTION_LETTER}${LETTER_RUN}(?:${JOINER}${LETTER_RUN}|${EXPANSION})*`,
+  "g",
+);
 
 const APOSTROPHE = new RegExp(`[${APOSTROPHES}]`);
-const SPACING_DIACRITIC = new RegExp(`[${SPACING_DIACRITICS}]`);
+const SPACING_DIACRITIC = new RegExp(`[${SPACING_DIACRITICS}][${COMBINING_MARKS}]?$`);
 const OPENING_SINGLE_QUOTE = /['‘`]/;
 
 /** The patterns below match words without diacritics. */
@@ -30,19 +36,26 @@ const COMMON_APHAERESIS: Record<Language, RegExp> = {
   la: /^st?$/,
   grc: /^(στιν?|σται|σθ|στ|γω|γαθε|πι|πειδη|κειν.*|νταυθα|ναξ|μοι|μου|με|ν|κ|ξ|ς)$/,
 };
-const POSSIBLE_ELISION: Record<Language, RegExp> = { la: /[nu]$/, grc: /[^ς]$/ };
+/** In Latin: viden', omnibu', and M'. for Manius. */
+const POSSIBLE_ELISION: Record<Language, RegExp> = { la: /[nu]$|^M$/, grc: /[^ς]$/ };
 /** A complete Greek word ends in a vowel, ν, ρ, ς, ξ or ψ. */
 const CERTAIN_ELISION = /[βγδζθκλμπστφχ]$|^(παρ|δι|ιν|αρ|τιν)$/;
 
 /** Whether the character `mark` before `word` is its breathing or the sign of an aphaeresis. */
 function isLeadingMark(language: Language, mark: string, word: string): boolean {
-  if (language === "grc" && SPACING_DIACRITIC.test(mark)) return true;
-  if (!APOSTROPHE.test(mark) && mark !== "‘") return false;
+  if (!APOSTROPHE.test(mark)) return false;
   const letters = removeDiacritics(word);
   if (COMMON_APHAERESIS[language].test(letters)) return true;
   const lacksBreathing = !/\u0313|\u0314/.test(word.normalize("NFD"));
   if (/^[ΑΕΗΙΟΥΩΡ](?![Α-Ω])/.test(letters)) return lacksBreathing;
   return !OPENING_SINGLE_QUOTE.test(mark) && /^[βγδζθκλμνξπστφχψ]/.test(letters);
+}
+
+/** How many characters at the end of `separator` belong to the `word` that follows it. */
+function getLeadingMarkLength(language: Language, separator: string, word: string): number {
+  const spacingDiacritic = language === "grc" ? SPACING_DIACRITIC.exec(separator) : null;
+  if (spacingDiacritic) return spacingDiacritic[0].length;
+  return isLeadingMark(language, separator.slice(-1), word) ? 1 : 0;
 }
 
 /** Whether an apostrophe after `word` marks an elision rather than the end of a quotation. */
@@ -62,9 +75,8 @@ export function splitWords(language: Language, text: string): TextSpan[] {
   let previousEnd = 0;
   let isQuoteOpen = false;
   for (const { 0: letters, index } of text.matchAll(WORD_PATTERN)) {
-    let start = index;
+    const start = index - getLeadingMarkLength(language, text.slice(previousEnd, index), letters);
     let end = index + letters.length;
-    if (start > previousEnd && isLeadingMark(language, text.charAt(start - 1), letters)) start -= 1;
 
     const separator = text.slice(previousEnd, start);
     if (OPENING_SINGLE_QUOTE.test(separator.slice(-1))) isQuoteOpen = true;
