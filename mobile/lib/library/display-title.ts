@@ -9,3 +9,9 @@ export function getDisplayTitle(passage: Titled): string {
   const opening = words.slice(0, UNTITLED_WORD_COUNT).join(" ");
   return words.length > UNTITLED_WORD_COUNT ? `${opening.replace(/[.,;:·]+$/, "")}…` : opening;
 }
+
+export type PassageLink = { id: string; title: string };
+
+export function createPassageLink(passage: Titled & { id: string }): PassageLink {
+  return { id: passage.id, title: getDisplayTitle(passage) };
+}

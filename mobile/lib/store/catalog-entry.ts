@@ -56,6 +56,11 @@ export function createPassageEntry(passage: Passage): CatalogEntry {
   };
 }
 
+/** A draft that is still in the outbox has revision 0 and needs no download. */
+export function isNotDownloaded(entry: CatalogEntry): boolean {
+  return entry.storedRevision === null && entry.revision > 0;
+}
+
 export function compareNewestFirst(first: CatalogEntry, second: CatalogEntry): number {
   if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
   return first.createdAt < second.createdAt ? 1 : -1;

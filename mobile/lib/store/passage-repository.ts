@@ -5,14 +5,21 @@ import type { RecordStore } from "./record-store";
 import { selectPendingMutations } from "./selectors";
 import {
   CATALOG_SHARD_KEYS,
-  FEED_REVISION_KEY,
+  FEED_CURSOR_KEY,
   getCatalogShardKey,
   getIndexShardKey,
   getPassageKey,
   INDEX_NAMES,
 } from "./storage-keys";
 import { createTaskQueue } from "./task-queue";
-import { catalogSlice, removePassages, type Catalog, type UserStore } from "./user-slices";
+import {
+  catalogSlice,
+  INITIAL_FEED_CURSOR,
+  removePassages,
+  type Catalog,
+  type FeedCursor,
+  type UserStore,
+} from "./user-slices";
 
 /** Below every server revision: marks a record that was patched locally and must be downloaded. */
 const PROVISIONAL_REVISION = -1;
@@ -41,7 +48,7 @@ type CatalogChange = {
   entries?: CatalogEntry[];
   passages?: Passage[];
   deletedIds?: string[];
-  feedRevision?: number;
+  feed?: FeedCursor;
 };
 
 export async function loadCatalog(records: RecordStore): Promise<Catalog> {
@@ -49,7 +56,7 @@ export async function loadCatalog(records: RecordStore): Promise<Catalog> {
   const entries = shards.flatMap((shard) => shard ?? []);
   return {
     entries: Object.fromEntries(entries.map((entry) => [entry.id, entry])),
-    feedRevision: await records.readRecord<number>(FEED_REVISION_KEY),
+    feed: (await records.readRecord<FeedCursor>(FEED_CURSOR_KEY)) ?? INITIAL_FEED_CURSOR,
   };
 }
 
@@ -81,13 +88,14 @@ export function createPassageRepository(options: RepositoryOptions): PassageRepo
     store.dispatch(removePassages(ids));
   }
 
-  /** Writes the feed revision last, so an interrupted commit is repeated by the next sync. */
+  /** Writes the feed cursor last, so an interrupted commit is repeated by the next sync. */
   async function commitChange(change: CatalogChange): Promise<void> {
     const { catalog } = store.getState();
-    const { entries = [], passages = [], deletedIds = [] } = change;
-    const feedRevision = change.feedRevision ?? catalog.feedRevision;
+    const { entries = [], passages = [], deletedIds = [], feed = catalog.feed } = change;
     const changedIds = [...entries.map(({ id }) => id), ...deletedIds];
-    if (changedIds.length === 0 && feedRevision === catalog.feedRevision) return;
+    const isSameFeed =
+      feed.revision === catalog.feed.revision && feed.isComplete === catalog.feed.isComplete;
+    if (changedIds.length === 0 && isSameFeed) return;
 
     const nextEntries = { ...catalog.entries };
     for (const entry of entries) nextEntries[entry.id] = entry;
@@ -101,18 +109,19 @@ export function createPassageRepository(options: RepositoryOptions): PassageRepo
     await records.writeRecords([
       ...passages.map((passage): [string, Passage] => [getPassageKey(passage.id), passage]),
       ...shards,
-      [FEED_REVISION_KEY, feedRevision],
+      [FEED_CURSOR_KEY, feed],
     ]);
     for (const passage of passages) onPassageChange(passage.id, passage);
     for (const id of deletedIds) onPassageChange(id, null);
-    store.dispatch(catalogSlice.actions.setCatalog({ entries: nextEntries, feedRevision }));
+    store.dispatch(catalogSlice.actions.setCatalog({ entries: nextEntries, feed }));
   }
 
   function saveChangePage(page: ChangePage): Promise<void> {
     const entries = page.passages
       .filter(isCurrent)
       .map((summary) => createSummaryEntry(summary, getEntry(summary.id)));
-    return commitChange({ entries, deletedIds: page.deletedIds, feedRevision: page.revision });
+    const feed = { revision: page.revision, isComplete: !page.hasMore };
+    return commitChange({ entries, deletedIds: page.deletedIds, feed });
   }
 
   function savePassages(downloaded: Passage[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { applyMutationToEntry, type Mutation } from "../sync/mutation";
-import { compareNewestFirst, type CatalogEntry } from "./catalog-entry";
+import { compareNewestFirst, isNotDownloaded, type CatalogEntry } from "./catalog-entry";
 import type { UserState } from "./user-slices";
 
 export function selectIsOnline({ syncStatus }: UserState): boolean {
@@ -28,4 +28,15 @@ export const selectEntriesById = createSelector(
 /** Newest first. */
 export const selectEntries = createSelector([selectEntriesById], (entries) =>
   [...entries.values()].sort(compareNewestFirst),
+);
+
+/** False until this device has read the whole change feed once. */
+export function selectHasSynced(state: UserState): boolean {
+  return state.catalog.feed.isComplete;
+}
+
+/** The number of listed passages that have never been downloaded to this device. */
+export const selectMissingCount = createSelector(
+  [selectEntries],
+  (entries) => entries.filter(isNotDownloaded).length,
 );

@@ -8,7 +8,7 @@ export function getUserPrefix(userId: string): string {
   return `user/${userId}/`;
 }
 
-export const FEED_REVISION_KEY = "feed-revision";
+export const FEED_CURSOR_KEY = "feed-cursor";
 
 export function getCatalogShardKey(passageId: string): string {
   return `catalog/${passageId.charAt(0)}`;

@@ -1,5 +1,6 @@
-import { createContext, useContext, useSyncExternalStore } from "react";
+import { createContext, useSyncExternalStore } from "react";
 import { useSelector } from "react-redux";
+import { useRequiredContext } from "@/lib/contexts/use-required-context";
 import type { DeviceState } from "./device-store";
 import type { SessionManager } from "./session-manager";
 import type { UserSession } from "./user-session";
@@ -9,9 +10,7 @@ export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const UserSessionContext = createContext<UserSession | null>(null);
 
 export function useSessionManager(): SessionManager {
-  const manager = useContext(SessionManagerContext);
-  if (!manager) throw new Error("useSessionManager was called outside StoreProvider");
-  return manager;
+  return useRequiredContext(SessionManagerContext, "SessionManagerContext");
 }
 
 export function useDeviceState<Key extends keyof DeviceState>(key: Key): DeviceState[Key] {
@@ -23,9 +22,7 @@ export function useDeviceState<Key extends keyof DeviceState>(key: Key): DeviceS
 }
 
 export function useUserSession(): UserSession {
-  const session = useContext(UserSessionContext);
-  if (!session) throw new Error('useUserSession was called before status "signed_in"');
-  return session;
+  return useRequiredContext(UserSessionContext, "UserSessionContext");
 }
 
 export const useUserSelector = useSelector.withTypes<UserState>();

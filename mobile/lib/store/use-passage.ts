@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { applyMutations } from "@/lib/sync/mutation";
 import { getPassageQueryKey } from "./query-client";
-import { selectEntriesById, selectPendingMutations } from "./selectors";
+import { selectEntriesById, selectHasSynced, selectPendingMutations } from "./selectors";
 import { useUserSelector, useUserSession } from "./store-context";
 import { useIsOnline } from "./use-is-online";
 
@@ -19,7 +19,7 @@ export function usePassage(id: string): PassageState {
   const isOnline = useIsOnline();
   const mutations = useUserSelector((state) => selectPendingMutations(state, id), shallowEqual);
   const isListed = useUserSelector((state) => selectEntriesById(state).has(id));
-  const hasSynced = useUserSelector((state) => state.catalog.feedRevision !== null);
+  const hasSynced = useUserSelector(selectHasSynced);
 
   const stored = useQuery({
     queryKey: getPassageQueryKey(userId, id),

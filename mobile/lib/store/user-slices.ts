@@ -80,12 +80,16 @@ export const localSlice = createSlice({
     }),
 });
 
-/** The server's state as last seen. `feedRevision` is null before the first sync. */
-export type Catalog = { entries: Record<string, CatalogEntry>; feedRevision: number | null };
+/** How far the change feed has been read, and whether that was its end. */
+export type FeedCursor = { revision: number; isComplete: boolean };
+export const INITIAL_FEED_CURSOR: FeedCursor = { revision: 0, isComplete: false };
+
+/** The server's state as last seen. */
+export type Catalog = { entries: Record<string, CatalogEntry>; feed: FeedCursor };
 
 export const catalogSlice = createSlice({
   name: "catalog",
-  initialState: (): Catalog => ({ entries: {}, feedRevision: null }),
+  initialState: (): Catalog => ({ entries: {}, feed: INITIAL_FEED_CURSOR }),
   reducers: { setCatalog: (_, { payload }: PayloadAction<Catalog>) => payload },
 });
 
@@ -94,11 +98,13 @@ export type SyncStatus = {
   hasNetwork: boolean;
   /** Why the last sync cycle or background write failed. */
   failure: "unreachable" | "server" | "storage" | null;
+  /** The server's Italian explanation, while it defers a mutation of the outbox. */
+  deferralMessage: string | null;
 };
 
 export const syncStatusSlice = createSlice({
   name: "sync-status",
-  initialState: (): SyncStatus => ({ hasNetwork: true, failure: null }),
+  initialState: (): SyncStatus => ({ hasNetwork: true, failure: null, deferralMessage: null }),
   reducers: {
     updateSyncStatus(state, { payload }: PayloadAction<Partial<SyncStatus>>) {
       Object.assign(state, payload);

@@ -6,7 +6,7 @@ import type { SyncContext } from "./sync-context";
 /** Brings the catalog up to date. Each page is stored with its revision, so the feed resumes. */
 export async function pullChanges({ api, store, repository }: SyncContext): Promise<void> {
   for (let hasMore = true; hasMore;) {
-    const since = store.getState().catalog.feedRevision ?? 0;
+    const since = store.getState().catalog.feed.revision;
     const page = await api.listChanges({ query: { since } });
     await repository.saveChangePage(page);
     hasMore = page.hasMore;

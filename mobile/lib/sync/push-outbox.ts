@@ -71,8 +71,8 @@ async function pushMutation(context: SyncContext, mutation: Mutation): Promise<v
 export async function pushMutations(
   context: SyncContext,
   mutations: Mutation[],
-): Promise<unknown[]> {
-  const deferralErrors = new Map<string, unknown>();
+): Promise<ApiError[]> {
+  const deferralErrors = new Map<string, ApiError>();
   for (const mutation of mutations) {
     const { id, passageId, type } = mutation;
     const passageMutations = selectPendingMutations(context.store.getState(), passageId);
@@ -80,7 +80,7 @@ export async function pushMutations(
       context.store.dispatch(removeMutation(id));
     } else if (!deferralErrors.has(passageId)) {
       await pushMutation(context, mutation).catch((error: unknown) => {
-        if (!hasErrorCode(error, ...DEFERRAL_CODES)) throw error;
+        if (!(error instanceof ApiError && DEFERRAL_CODES.includes(error.code))) throw error;
         deferralErrors.set(passageId, error);
       });
     }

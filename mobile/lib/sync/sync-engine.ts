@@ -1,3 +1,4 @@
+import type { PassageStatus } from "@chiosa/contract";
 import { hasErrorCode } from "../services/api";
 import { selectPendingMutations } from "../store/selectors";
 import { StorageError } from "../store/storage-error";
@@ -6,6 +7,8 @@ import { accountSlice, syncStatusSlice, type SyncStatus } from "../store/user-sl
 import { downloadPassages, pullChanges, selectDownloadBatch } from "./pull-changes";
 import { pushMutations } from "./push-outbox";
 import type { SyncContext } from "./sync-context";
+
+const { updateSyncStatus } = syncStatusSlice.actions;
 
 const GENERATION_POLL_INTERVAL_MS = 400;
 const IDLE_POLL_INTERVAL_MS = 30_000;
@@ -41,7 +44,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   /** The value of `getUsageFingerprint` when the account was last fetched. */
   let accountFingerprint: string | null = null;
 
-  function countPassages(status: string): number {
+  function countPassages(status: PassageStatus): number {
     const entries = Object.values(store.getState().catalog.entries);
     return entries.filter((entry) => entry.status === status).length;
   }
@@ -66,7 +69,10 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   /** Resolves to the delay before the next cycle, in milliseconds. */
   async function synchronize(): Promise<number> {
-    await enqueuePush(() => pushMutations(context, store.getState().outbox.pending));
+    const [deferral] = await enqueuePush(() =>
+      pushMutations(context, store.getState().outbox.pending),
+    );
+    store.dispatch(updateSyncStatus({ deferralMessage: deferral?.message ?? null }));
     await pullChanges(context);
     const batch = selectDownloadBatch(store.getState());
     await downloadPassages(context, batch);
@@ -92,7 +98,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
         delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, IDLE_POLL_INTERVAL_MS);
         failureCount += 1;
       }
-      store.dispatch(syncStatusSlice.actions.updateSyncStatus({ failure }));
+      store.dispatch(updateSyncStatus({ failure }));
       if (!isPaused) timer = setTimeout(requestSync, delayMs);
     });
   }
@@ -106,10 +112,10 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     requestSync,
     refreshAccount: () => fetchAccount().catch(requestSync),
     async pushPassage(passageId) {
-      const errors = await enqueuePush(() =>
+      const [deferral] = await enqueuePush(() =>
         pushMutations(context, selectPendingMutations(store.getState(), passageId)),
       );
-      if (errors.length > 0) throw errors[0];
+      if (deferral) throw deferral;
     },
     resume() {
       if (isPaused) accountFingerprint = null;

@@ -1,0 +1,56 @@
+import type { Passage, Sentence } from "@chiosa/contract";
+import { createLookupKey, createSearchKey, splitSentences } from "@chiosa/grammar";
+import { defineIndex } from "../passage-index";
+
+/** Each key has a space at both ends, so " " + term finds a word by its start. */
+export type SearchLine = {
+  original: string;
+  translation: string;
+  originalKey: string;
+  translationKey: string;
+  /** One word for each token. */
+  lemmaKey: string;
+  /** The offset in `original` of each token. */
+  tokenStarts: number[];
+};
+
+export type SearchDocument = {
+  /** One for each sentence, in order. */
+  lines: SearchLine[];
+  /** The exact lookup keys of the lemmas, each between two "|". */
+  lemmas: string;
+};
+
+export function createPaddedKey(text: string): string {
+  return ` ${createSearchKey(text)} `;
+}
+
+function buildLine(sentence: Pick<Sentence, "original" | "translation" | "tokens">): SearchLine {
+  const { original, translation, tokens } = sentence;
+  const lemmaKeys = tokens.map(({ lemma }) => createSearchKey(lemma).replaceAll(" ", ""));
+  return {
+    original,
+    translation,
+    originalKey: createPaddedKey(original),
+    translationKey: createPaddedKey(translation),
+    lemmaKey: ` ${lemmaKeys.join(" ")} `,
+    tokenStarts: tokens.map(({ start }) => start),
+  };
+}
+
+export function buildSearchDocument({ language, sourceText, sentences }: Passage): SearchDocument {
+  const untranslatedSentences = splitSentences(language, sourceText)
+    .filter(({ text }) => !sentences.some(({ original }) => original === text))
+    .map(({ text }) => ({ original: text, translation: "", tokens: [] }));
+  const lemmas = new Set(sentences.flatMap(({ tokens }) => tokens.map(({ lemma }) => lemma)));
+  return {
+    lines: [...sentences, ...untranslatedSentences].map(buildLine),
+    lemmas: `|${[...lemmas].map((lemma) => createLookupKey(language, lemma)).join("|")}|`,
+  };
+}
+
+export const getSearchIndex = defineIndex({
+  name: "search",
+  version: 1,
+  buildDocument: buildSearchDocument,
+});
