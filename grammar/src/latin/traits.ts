@@ -50,6 +50,8 @@ function isUnusual({ traits }: Inflection, stem: Stem, features: Features): bool
   }
   if (traits.includes("semideponent"))
     return voice === (isPerfectSystem(features) ? "act" : "pass");
+  // fio serves as the passive of facio in the present system.
+  if (traits.includes("suppletive-passive")) return voice === "pass" && !isPerfectSystem(features);
   return isPassive && traits.includes("intransitive");
 }
 
