@@ -1,0 +1,90 @@
+import type { WordClaim } from "../types";
+import { agreeIn, createAgreement, type AgreementFeature } from "./constraints";
+import type { SyntaxRule } from "./language-engine";
+import {
+  findDependents,
+  findHead,
+  findPeers,
+  hasCoordinator,
+  hasOwnPreposition,
+  hasPreposition,
+  isCoordinated,
+} from "./tree";
+
+function isModifier(claim: WordClaim, head: WordClaim): boolean {
+  if (claim.function === "attributo" || claim.function === "articolo") return true;
+  // A participle or a predicative adjective that depends on its noun.
+  const isPredicative =
+    claim.function === "predicato" || claim.function?.startsWith("predicativo") === true;
+  return isPredicative && claim.pos !== "noun" && (head.pos === "noun" || head.pos === "pron");
+}
+
+const constrainModifier: SyntaxRule = (claim, index, claims) => {
+  const head = findHead(claims, index);
+  if (!head || !isModifier(claim, head.claim) || hasOwnPreposition(claims, index)) return [];
+  // One attribute can cover several nouns, and several can share one: legiones prima et secunda.
+  const coversSeveralNouns = claim.number === "pl" && isCoordinated(claims, head.index);
+  const sharesNoun =
+    head.claim.number === "pl" &&
+    [{ index }, ...findPeers(claims, index)].some((peer) => hasCoordinator(claims, peer.index));
+  let names: AgreementFeature[] = ["case", "gender", "number"];
+  if (sharesNoun) names = ["case", "gender"];
+  if (coversSeveralNouns || claim.pos === "noun") names = ["case"];
+  return [createAgreement(index, head.index, names)];
+};
+
+const constrainApposition: SyntaxRule = (claim, index, claims) => {
+  const head = findHead(claims, index);
+  if (
+    !head ||
+    claim.function !== "apposizione" ||
+    head.claim.pos === "verb" ||
+    hasOwnPreposition(claims, index)
+  )
+    return [];
+  return [createAgreement(index, head.index, ["case"])];
+};
+
+/** A predicate adjective agrees with the subject, unless it is a neuter used as a noun. */
+const constrainPredicateAdjective: SyntaxRule = (claim, index, claims) => {
+  const head = findHead(claims, index);
+  const isPredicate =
+    claim.function === "nome_predicato" || claim.function === "predicativo_soggetto";
+  if (
+    !head ||
+    !isPredicate ||
+    (claim.pos !== "adj" && claim.pos !== "verb") ||
+    hasPreposition(claims, index)
+  )
+    return [];
+  const subject = findDependents(claims, head.index).find(
+    (word) => word.claim.function === "soggetto",
+  );
+  if (!subject || isCoordinated(claims, subject.index)) return [];
+  return [
+    {
+      rule: "agreement",
+      tokenIndex: index,
+      otherIndex: subject.index,
+      isSatisfied: (token, other) =>
+        agreeIn("case", token, other) &&
+        ((token.gender === "n" && token.number === "sg") ||
+          (agreeIn("gender", token, other) && agreeIn("number", token, other))),
+    },
+  ];
+};
+
+const constrainConjunct: SyntaxRule = (claim, index, claims) => {
+  if (!claim.case || !hasCoordinator(claims, index) || hasOwnPreposition(claims, index)) return [];
+  const previous = findPeers(claims, index).findLast(
+    (peer) => peer.index < index && peer.claim.pos === claim.pos,
+  );
+  return previous ? [createAgreement(index, previous.index, ["case"])] : [];
+};
+
+export const AGREEMENT_RULES = [
+  constrainModifier,
+  constrainApposition,
+  constrainPredicateAdjective,
+  constrainConjunct,
+];

@@ -1,0 +1,36 @@
+import type { WordCheck, WordClaim } from "../types";
+import { AGREEMENT_RULES } from "./agreement-rules";
+import { createGovernmentRules } from "./government-rules";
+import type { LanguageEngine } from "./language-engine";
+import { applyConstraints, type CheckedToken } from "./objections";
+import { findDecidingReason, listAlternatives, summarizeAlternatives } from "./other-readings";
+import { createSubjectRule } from "./subject-rule";
+
+/** Checks each claim of one sentence as a form, then against the other claims. */
+export function checkClaims(engine: LanguageEngine, claims: WordClaim[]): WordCheck[] {
+  const tokens = claims.map((claim): CheckedToken => ({
+    claim,
+    form: engine.checkForm(claim),
+    constraints: [],
+  }));
+  const rules = [
+    ...createGovernmentRules(engine),
+    createSubjectRule(engine),
+    ...AGREEMENT_RULES,
+    ...engine.syntaxRules,
+  ];
+  const objections = applyConstraints(
+    tokens,
+    rules.flatMap((rule) => claims.flatMap(rule)),
+  );
+
+  return tokens.map((token) => {
+    const { verdict, rule, lemmaReadings, ...details } = token.form;
+    const alternatives = listAlternatives(token, engine.findReadings(token.claim.surface));
+    const otherReadings = summarizeAlternatives(alternatives);
+    const objection = verdict === "contradicted" ? { rule: rule ?? "form" } : objections.get(token);
+    if (objection) return { verdict: "contradicted", objection, otherReadings, ...details };
+    const decidedBy = findDecidingReason(token, alternatives);
+    return { verdict, otherReadings, ...(decidedBy && { decidedBy }), ...details };
+  });
+}

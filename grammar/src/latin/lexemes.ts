@@ -1,0 +1,90 @@
+// Which entry of the lexicon a claimed lemma names.
+import { areFeaturesCompatible } from "../tags";
+import { startsWithCapital } from "../text/characters";
+import type { Inflection, Lexeme, WordClaim } from "../types";
+import { fitsClaim } from "./claim-fit";
+import type { Match } from "./form-index";
+import type { Entry } from "./lexicon/entry";
+import { createSpellingKey } from "./lexicon/spelling";
+import { parseParadigm, splitParadigm } from "./paradigm/parse-paradigm";
+import { findMatches, isRareEntry } from "./readings";
+
+/** A form that some dictionary uses as the headword: copiae, paratus, maior, nos, se, constat. */
+function isHeadword({ entry, ending }: Match): boolean {
+  const { features } = ending;
+  if (features.case) return features.case === "nom" || entry.lexeme.lemma === "sui";
+  return (
+    !features.mood ||
+    (features.mood === "ind" && features.number === "sg" && features.person !== "2")
+  );
+}
+
+export function parseClaimedParadigm({ pos, paradigm }: WordClaim): Inflection | undefined {
+  return paradigm ? parseParadigm(pos, splitParadigm(paradigm)) : undefined;
+}
+
+/** The entries that the claimed lemma can name. The name Crassus does not name the word crassus. */
+export function findLemmaEntries({ lemma, pos }: WordClaim): Entry[] {
+  const isName = pos === "noun" && startsWithCapital(lemma);
+  const key = createSpellingKey(lemma);
+  const matches = findMatches(lemma).filter(
+    (match) => isHeadword(match) || createSpellingKey(match.entry.lexeme.lemma) === key,
+  );
+  const entries = [...new Set(matches.map((match) => match.entry))];
+  return isName ? entries.filter(({ lexeme }) => startsWithCapital(lexeme.lemma)) : entries;
+}
+
+function countSharedParts(first: Inflection | undefined, second: Inflection | undefined): number {
+  if (!first || !second || first.pattern !== second.pattern) return 0;
+  const sharedKeys = ["stem", "perfect", "supine"].filter(
+    (key) => first.stems[key]?.split("/")[0] === second.stems[key]?.split("/")[0],
+  );
+  return 1 + sharedKeys.length;
+}
+
+/** The entry closest to the claim by lemma, then part of speech, then paradigm; else the first. */
+export function selectEntry(claim: WordClaim, entries: Entry[]): Entry | undefined {
+  if (entries.length < 2) return entries[0];
+  const claimedInflection = parseClaimedParadigm(claim);
+  const lemmaKey = createSpellingKey(claim.lemma);
+  const scores = entries.map(
+    ({ lexeme }) =>
+      (createSpellingKey(lexeme.lemma) === lemmaKey ? 100 : 0) +
+      (lexeme.pos === claim.pos ? 10 : 0) +
+      countSharedParts(lexeme.inflection, claimedInflection),
+  );
+  return entries[scores.indexOf(Math.max(...scores))];
+}
+
+/** The matches of the claim's surface among `entries`. */
+export function findEntryMatches(claim: WordClaim, entries: Entry[]): Match[] {
+  return findMatches(claim.surface).filter((match) => entries.includes(match.entry));
+}
+
+export function findLatinLexeme(claim: WordClaim): Lexeme | undefined {
+  const entries = findLemmaEntries(claim);
+  const matches = findEntryMatches(claim, entries);
+  const fitting = matches.filter((match) => fitsClaim(claim, match));
+  const closest = [fitting, matches].find((candidates) => candidates.length > 0);
+  return selectEntry(claim, closest?.map((match) => match.entry) ?? entries)?.lexeme;
+}
+
+function areHomographs(first: Match, second: Match): boolean {
+  const [firstLexeme, secondLexeme] = [first.entry.lexeme, second.entry.lexeme];
+  return (
+    firstLexeme.lemma === secondLexeme.lemma &&
+    firstLexeme.pos === secondLexeme.pos &&
+    firstLexeme.paradigm !== secondLexeme.paradigm &&
+    (firstLexeme.pos === "verb" ||
+      firstLexeme.inflection?.stems.stem !== secondLexeme.inflection?.stems.stem) &&
+    areFeaturesCompatible(first.ending.features, second.ending.features)
+  );
+}
+
+export function needsLatinParadigm(surface: string): boolean {
+  const matches = findMatches(surface);
+  const common = matches.filter((match) => !isRareEntry(surface, match));
+  // A capitalized word that only spells a rare one is likely a name.
+  if (matches.length === 0 || (common.length === 0 && startsWithCapital(surface))) return true;
+  return common.some((first) => common.some((second) => areHomographs(first, second)));
+}

@@ -1,0 +1,96 @@
+import type { FormReading } from "../check/language-engine";
+import type { FeatureValue } from "../codes";
+import { startsWithCapital } from "../text/characters";
+import { isRomanNumeral } from "../text/latin-abbreviations";
+import { createFormIndex, type Match } from "./form-index";
+import { LEXICON } from "./lexicon/lexicon";
+import { PRAENOMINA } from "./lexicon/proper-names";
+import { listGenders } from "./traits";
+
+/** Entries of this rank or above are not offered as other readings of a form. */
+const RARE_RANK = 4;
+const RARE_ENDING_PENALTY = 2.5;
+const NAME_IN_LOWER_CASE_PENALTY = 4;
+
+/** Added to the entry's rank, so that the usual features of prose come first. */
+const FEATURE_PENALTIES: Partial<Record<FeatureValue, number>> = {
+  acc: 0.1,
+  abl: 0.2,
+  gen: 0.3,
+  dat: 0.5,
+  loc: 0.6,
+  voc: 1.5,
+  1: 0.6,
+  2: 0.7,
+  imp: 0.8,
+  subj: 0.1,
+  fut: 0.2,
+  futperf: 0.3,
+  pass: 0.1,
+  supine: 1.5,
+};
+
+const findLexiconMatches = createFormIndex(LEXICON);
+
+/** Roman numerals and abbreviated praenomina, which show no case. */
+function findAbbreviationMatches(surface: string): Match[] {
+  const letters = surface.replace(/\.$/, "");
+  const praenomen = PRAENOMINA.get(letters);
+  const matches: Match[] = [];
+  const entry =
+    praenomen &&
+    findLexiconMatches(praenomen).find((match) => match.entry.lexeme.lemma === praenomen)?.entry;
+  if (entry)
+    matches.push({
+      entry,
+      ending: { text: "", features: { gender: "m", number: "sg" }, isRare: false },
+    });
+  if (isRomanNumeral(letters)) {
+    matches.push({
+      entry: {
+        lexeme: { lemma: letters, pos: "num", paradigm: letters, paradigmSource: "lexicon" },
+        rank: 1,
+      },
+      ending: { text: "", features: {}, isRare: false },
+    });
+  }
+  return matches;
+}
+
+function getEntryPenalty(surface: string, { entry }: Match): number {
+  const isNameInLowerCase = startsWithCapital(entry.lexeme.lemma) && !startsWithCapital(surface);
+  return entry.rank + (isNameInLowerCase ? NAME_IN_LOWER_CASE_PENALTY : 0);
+}
+
+function getPenalty(surface: string, match: Match): number {
+  const { features, isRare } = match.ending;
+  let penalty = getEntryPenalty(surface, match) + (isRare ? RARE_ENDING_PENALTY : 0);
+  for (const value of Object.values(features)) penalty += FEATURE_PENALTIES[value] ?? 0;
+  return penalty;
+}
+
+/** Every match of `surface` in the lexicon, likeliest first. */
+export function findMatches(surface: string): Match[] {
+  return [...findAbbreviationMatches(surface), ...findLexiconMatches(surface)]
+    .map((match) => ({ match, penalty: getPenalty(surface, match) }))
+    .sort((first, second) => first.penalty - second.penalty)
+    .map(({ match }) => match);
+}
+
+export function isRareEntry(surface: string, match: Match): boolean {
+  return getEntryPenalty(surface, match) >= RARE_RANK;
+}
+
+/** A noun of common gender gives one reading for each gender. */
+export function listMatchReadings({ entry, ending }: Match, isRare = ending.isRare): FormReading[] {
+  const { lemma, pos, inflection } = entry.lexeme;
+  const reading = { lemma, pos, ...ending.features, isRare };
+  const genders = inflection && !reading.gender ? listGenders(inflection) : [];
+  return genders.length > 0 ? genders.map((gender) => ({ ...reading, gender })) : [reading];
+}
+
+export function findLatinReadings(surface: string): FormReading[] {
+  return findMatches(surface).flatMap((match) =>
+    listMatchReadings(match, match.ending.isRare || isRareEntry(surface, match)),
+  );
+}

@@ -1,0 +1,127 @@
+import { createAgreement, createCaseConstraint, differ, isFiniteVerb } from "../check/constraints";
+import type { Case, Constraint, LanguageEngine, Mood, SyntaxRule } from "../check/language-engine";
+import { createPersonRule, createRelativeRule } from "../check/pronoun-rules";
+import { findDependents, findHead, hasPreposition, isCoordinated } from "../check/tree";
+import type { Features } from "../codes";
+import type { Reading, WordClaim } from "../types";
+import { findLatinLexeme } from "./lexemes";
+import { createSpellingKey } from "./lexicon/spelling";
+
+function createLemmaTest(lemmas: string): (word: { lemma: string }) => boolean {
+  const keys = new Set(lemmas.trim().split(/\s+/).map(createSpellingKey));
+  return ({ lemma }) => keys.has(createSpellingKey(lemma));
+}
+
+const takesSubjunctive = createLemmaTest("quominus dummodo nedum licet utinam quin ne");
+
+const isCollective = createLemmaTest(`
+  pars multitudo turba plebs vulgus populus exercitus iuventus nobilitas civitas manus numerus
+  uterque quisque alius alter mille`);
+
+const takesAblative = createLemmaTest(`
+  utor abutor fruor perfruor fungor defungor vescor careo nitor dignus indignus fretus praeditus`);
+
+const takesDative = createLemmaTest(`
+  faveo noceo pareo placeo displiceo parco ignosco studeo suadeo persuadeo servio invideo nubo
+  impero irascor minor resisto obsto obsisto occurro succurro subvenio indulgeo oboedio obtempero
+  desum obsum praesum prosum licet libet credo insidior immineo auxilior medeor gratulor`);
+
+const GOVERNED_CASES: Case[] = ["gen", "dat", "acc", "abl"];
+
+/** Reads the cases off the preposition's paradigm: "in + abl. o acc.". */
+export function getGovernedCases(preposition: WordClaim): Case[] | undefined {
+  const lexeme = findLatinLexeme(preposition);
+  if (lexeme?.pos !== "prep") return undefined;
+  return GOVERNED_CASES.filter((governedCase) => lexeme.paradigm.includes(` ${governedCase}.`));
+}
+
+/** Indirect speech turns any subordinate verb subjunctive, so none demands the indicative. */
+export function getGovernedMoods(conjunction: WordClaim): Mood[] {
+  return takesSubjunctive(conjunction) ? ["subj"] : ["ind", "subj"];
+}
+
+export function allowsNumberMismatch(subject: Reading, verb: Features): boolean {
+  return verb.number === "pl" && isCollective(subject);
+}
+
+export const FUNCTION_CASES: LanguageEngine["functionCases"] = {
+  oggetto: ["acc"],
+  oggetto_interno: ["acc"],
+  specificazione: ["gen"],
+  partitivo: ["gen"],
+  pertinenza: ["gen"],
+  stima: ["gen", "abl"],
+  colpa: ["gen", "abl"],
+  qualita: ["gen", "abl"],
+  prezzo: ["gen", "abl"],
+  pena: ["gen", "abl"],
+  abbondanza: ["gen", "abl"],
+  privazione: ["gen", "abl"],
+  termine: ["dat"],
+  vantaggio: ["dat"],
+  svantaggio: ["dat"],
+  dativo_possesso: ["dat"],
+  dativo_agente: ["dat"],
+  dativo_etico: ["dat"],
+  dativo_relazione: ["dat"],
+  causa_efficiente: ["abl"],
+  mezzo: ["abl"],
+  modo: ["abl"],
+  origine: ["abl"],
+  misura: ["abl", "acc", "gen"],
+  moto_da_luogo: ["abl"],
+  moto_per_luogo: ["abl", "acc"],
+  moto_a_luogo: ["acc", "dat"],
+  stato_in_luogo: ["abl", "loc"],
+  tempo_determinato: ["abl", "loc"],
+  tempo_continuato: ["acc", "abl"],
+  accusativo_relazione: ["acc"],
+};
+
+/** Tells the dative from the ablative, which often look alike, by the word that governs them. */
+const constrainGovernedComplement: SyntaxRule = (claim, index, claims) => {
+  const head = findHead(claims, index);
+  if (!head || claim.function !== "retto" || hasPreposition(claims, index)) return [];
+  if (takesAblative(head.claim))
+    return [createCaseConstraint("function", index, ["abl"], head.index)];
+  return takesDative(head.claim)
+    ? [createCaseConstraint("function", index, ["dat", "acc"], head.index)]
+    : [];
+};
+
+/** In missi sunt the participle agrees with the auxiliary and with their subject. */
+const constrainCompoundForm: SyntaxRule = (claim, index, claims) => {
+  const head = findHead(claims, index);
+  if (!head || claim.function !== "predicato") return [];
+  const pair = [{ claim, index }, head];
+  const auxiliary = pair.find((word) => word.claim.lemma === "sum" && isFiniteVerb(word.claim));
+  // An ablative participle under a form of sum is an ablativo assoluto.
+  const participle = pair.find(
+    (word) => word.claim.pos === "verb" && word.claim.gender && word.claim.tense !== "pres",
+  );
+  if (!auxiliary || !participle || (participle.index === index && claim.case === "abl")) return [];
+
+  const constraints: Constraint[] = [
+    {
+      rule: "subject_verb",
+      tokenIndex: participle.index,
+      otherIndex: auxiliary.index,
+      isSatisfied: (token, verb) =>
+        (token.case ?? "nom") === "nom" && !differ(token.number, verb.number),
+    },
+  ];
+  const [subject] = findDependents(claims, auxiliary.index).filter(
+    (word) => word.claim.function === "soggetto",
+  );
+  if (subject && !isCoordinated(claims, subject.index) && !isCollective(subject.claim)) {
+    constraints.push(createAgreement(participle.index, subject.index, ["gender", "number"]));
+  }
+  return constraints;
+};
+
+export const SYNTAX_RULES: SyntaxRule[] = [
+  constrainGovernedComplement,
+  constrainCompoundForm,
+  createRelativeRule(["qui"]),
+  createPersonRule({ ego: "1", nos: "1", tu: "2", vos: "2" }),
+];
