@@ -1,0 +1,54 @@
+import { createWebViewTextReader } from "@chiosa/reader";
+import type { ComponentType } from "react";
+import { Platform } from "react-native";
+import { createPhoneServices } from "@/lib/services/phone-services";
+import type { PhotoPicker, Services, TextReader } from "@/lib/services/services";
+import { SAMPLE_TEXTS } from "../samples";
+import { appSwitches } from "./app-switches";
+import { browserFileSharer } from "./browser-file-sharer";
+import { browserPhotoStore, browserStorage, browserTokenStore } from "./browser-storage";
+import { createFixedTextReader } from "./fixed-text-reader";
+import { createIframeTextReader } from "./iframe-text-reader";
+import { createLocalBilling } from "./local-billing";
+
+function addReaderSwitches(textReader: TextReader): TextReader {
+  return {
+    readPhoto(request) {
+      if (appSwitches.noText) return createFixedTextReader().readPhoto(request);
+      if (appSwitches.fixedText) return createFixedTextReader(SAMPLE_TEXTS[0]).readPhoto(request);
+      return textReader.readPhoto(request);
+    },
+  };
+}
+
+function addPickerSwitches(photoPicker: PhotoPicker): PhotoPicker {
+  return {
+    async pickPhoto(source, options) {
+      if (appSwitches.permissionDenied) return { status: "permission_denied" };
+      return photoPicker.pickPhoto(source, options);
+    },
+  };
+}
+
+export function createDevServices(): { services: Services; TextReaderHost?: ComponentType } {
+  const isBrowser = Platform.OS === "web";
+  const { textReader, TextReaderHost } = isBrowser
+    ? { textReader: createIframeTextReader(), TextReaderHost: undefined }
+    : createWebViewTextReader();
+  const deviceServices = {
+    ...createPhoneServices(),
+    ...(isBrowser && {
+      tokenStore: browserTokenStore,
+      storage: browserStorage,
+      photoStore: browserPhotoStore,
+      fileSharer: browserFileSharer,
+    }),
+  };
+  const services = {
+    ...deviceServices,
+    textReader: addReaderSwitches(textReader),
+    photoPicker: addPickerSwitches(deviceServices.photoPicker),
+    billing: createLocalBilling(),
+  };
+  return { services, TextReaderHost };
+}

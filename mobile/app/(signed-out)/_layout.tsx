@@ -1,0 +1,1 @@
+export { SignedOutLayout as default } from "@/lib/sign-in/signed-out-layout";

@@ -1,0 +1,10 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { useSession } from "@/lib/store/use-session";
+
+export function SignedInLayout(): ReactNode {
+  const { status } = useSession();
+  // The navigator removes this group one render after sign-out; its screens need a session.
+  if (status !== "signed_in") return null;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
