@@ -40,7 +40,7 @@ async function storeSyncedSession(services: Services, account: Account) {
   });
   await manager.open();
   await manager.startSession({ token: FIXED_TOKEN, account });
-  await manager.getUserSession()!.engine.SYNC();
+  await manager.getUserSession()!.engine.runCycle();
   await manager.close();
 }
 

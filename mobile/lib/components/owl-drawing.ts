@@ -25,9 +25,9 @@ const EYE_DRAWINGS: Record<OwlMood, (centerX: number) => string> = {
 };
 
 const BODY_DRAWING = `
-  <path d="M28 52C20 82 34 104 60 104S100 82 92 52Z" fill="${body}"/>
+  <path d="M28 52C20 92 30 104 60 104S100 92 92 52Z" fill="${body}"/>
   <ellipse cx="60" cy="84" rx="21" ry="19" fill="${breast}"/>
-  <path d="M49 77q3 4 6 0M65 77q3 4 6 0M57 84q3 4 6 0" stroke="${body}" stroke-width="2" ${STROKE}/>`;
+  <path d="M48 76q4 5 8 0q4 5 8 0q4 5 8 0M52 84q4 5 8 0q4 5 8 0" stroke="${body}" stroke-width="2" ${STROKE}/>`;
 
 const FOLDED_WINGS = `<path d="M27 58C14 70 18 90 30 97C38 86 38 68 27 58ZM93 58C106 70 102 90 90 97C82 86 82 68 93 58Z" fill="${wing}"/>`;
 const RAISED_WINGS = `<path d="M32 84C14 84 3 68 3 50C18 52 33 64 32 84ZM88 84C106 84 117 68 117 50C102 52 87 64 88 84Z" fill="${wing}"/>`;
