@@ -1,4 +1,4 @@
-import { LOGICAL_FUNCTIONS } from "@chiosa/grammar";
+import { LOGICAL_FUNCTIONS, pickFeatures } from "@chiosa/grammar";
 import { z } from "zod";
 import { readingSchema, sentenceAnalysisSchema, type Token } from "./analysis";
 import { idSchema, indexSchema, wordFieldSchema } from "./inputs";
@@ -53,8 +53,12 @@ export function applyCorrections(sentence: Sentence): Sentence {
       const correction = corrections.get(token.index);
       return correction ? applyWordCorrection(token, correction) : token;
     }),
-    compoundForms: sentence.compoundForms.filter(
-      (form) => !form.tokenIndexes.some((index) => corrections.has(index)),
-    ),
+    compoundForms: sentence.compoundForms.flatMap((form) => {
+      const correction = form.tokenIndexes.map((index) => corrections.get(index)).find(Boolean);
+      if (!correction) return form;
+      // A verb without a case parses the whole form; any other parse splits it into its words.
+      const isWholeForm = correction.pos === "verb" && correction.case === undefined;
+      return isWholeForm ? { tokenIndexes: form.tokenIndexes, ...pickFeatures(correction) } : [];
+    }),
   };
 }
