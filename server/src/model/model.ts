@@ -4,7 +4,7 @@ export type ModelMessage = { role: "user" | "assistant"; content: string };
 export type ModelUsage = { inputTokens: number; cachedInputTokens: number; outputTokens: number };
 
 export type ModelRequest = {
-  /** The kind of call, such as "translation". It is not sent to the vendor. */
+  /** The kind of call, such as "translation". */
   task: string;
   /** Holds no per-request data, so that the vendor can cache it. */
   system: string;

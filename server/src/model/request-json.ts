@@ -41,6 +41,19 @@ function parseJsonObject(answer: string): unknown {
   }
 }
 
+async function readJsonAnswer<Answer>(
+  chunks: AsyncIterable<string>,
+  schema: z.ZodType<Answer>,
+): Promise<Answer> {
+  let answer = "";
+  for await (const chunk of chunks) answer += chunk;
+  const result = schema.safeParse(parseJsonObject(answer));
+  if (result.success) return result.data;
+  throw new InvalidAnswerError(
+    result.error.issues.map((issue) => `${z.core.toDotPath(issue.path)}: ${issue.message}`),
+  );
+}
+
 /**
  * Requests JSON that matches `schema` and returns `convert` of it, with one retry. `convert` may
  * throw `InvalidAnswerError`. Strict mode needs an object root with every field required.
@@ -51,14 +64,18 @@ export function requestJson<Answer, Result>(
   schema: z.ZodType<Answer>,
   convert: (answer: Answer) => Result,
 ): Promise<Result> {
-  const jsonRequest = { ...request, jsonSchema: toStrictJsonSchema(schema) };
-  return requestWithRetry(model, jsonRequest, async (chunks) => {
-    let answer = "";
-    for await (const chunk of chunks) answer += chunk;
-    const result = schema.safeParse(parseJsonObject(answer));
-    if (result.success) return convert(result.data);
-    throw new InvalidAnswerError(
-      result.error.issues.map((issue) => `${z.core.toDotPath(issue.path)}: ${issue.message}`),
-    );
-  });
+  const jsonSchema = toStrictJsonSchema(schema);
+  return requestWithRetry(model, { ...request, jsonSchema }, async (chunks) =>
+    convert(await readJsonAnswer(chunks, schema)),
+  );
+}
+
+/** Like `requestJson` without the retry: an invalid answer throws `InvalidAnswerError`. */
+export function requestJsonOnce<Answer>(
+  model: Model,
+  request: Omit<ModelRequest, "jsonSchema">,
+  schema: z.ZodType<Answer>,
+): Promise<Answer> {
+  const jsonSchema = toStrictJsonSchema(schema);
+  return readJsonAnswer(model.streamText({ ...request, jsonSchema }), schema);
 }

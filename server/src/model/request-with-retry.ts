@@ -49,6 +49,7 @@ export async function requestWithRetry<Result>(
   try {
     return await readAnswer(recordFirstAnswer());
   } catch (error) {
+    request.signal.throwIfAborted();
     if (error instanceof InvalidAnswerError) {
       messages.push(...buildCorrectionMessages(firstAnswer, error.problems));
     } else if (!isIncompleteAnswer(error)) {

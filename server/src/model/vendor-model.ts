@@ -13,6 +13,12 @@ import type { ModelSettings } from "./model-settings";
 import { assertAnswerComplete, isCreditExhausted, toModelError } from "./vendor-errors";
 import { createProviderModel } from "./vendor-provider";
 
+/** Lets a gateway log or route calls by their kind. */
+export const TASK_HEADER = "x-chiosa-task";
+
+// Vendors count reasoning against the output limit.
+const REASONING_TOKEN_ALLOWANCE = 8000;
+
 /**
  * Wraps each HTTP attempt. The SDK retries a 429 or 5xx twice and honors Retry-After: that wait
  * must not count as idle time, and exhausted credit must not be retried.
@@ -40,9 +46,6 @@ function toModelUsage(usage: LanguageModelUsage): ModelUsage {
   };
 }
 
-// Vendors count reasoning against the output limit.
-const REASONING_TOKEN_ALLOWANCE = 8000;
-
 export function createVendorModel(settings: ModelSettings): Model {
   const providerModel = createProviderModel(settings);
   return {
@@ -68,6 +71,7 @@ export function createVendorModel(settings: ModelSettings): Model {
           providerOptions: {
             openaiCompatible: { reasoningEffort: settings.MODEL_REASONING_EFFORT },
           },
+          headers: { [TASK_HEADER]: request.task },
           abortSignal: signal,
           // The default handler prints the error, and with it the prompt.
           onError: () => undefined,
