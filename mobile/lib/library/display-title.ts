@@ -1,6 +1,6 @@
 const UNTITLED_WORD_COUNT = 5;
 
-type Titled = { title: string } & ({ sourceText: string } | { opening: string });
+export type Titled = { title: string } & ({ sourceText: string } | { opening: string });
 
 /** The title of a passage or catalog entry, or its opening words when it has none. */
 export function getDisplayTitle(passage: Titled): string {

@@ -20,11 +20,16 @@ export function getOpening(sourceText: string): string {
   return sourceText.replace(/\s+/g, " ").slice(0, OPENING_LENGTH);
 }
 
-/** The average of each sentence's latest study attempt. */
-function computeLastScore({ studyAttempts }: Passage): number | null {
-  const scores = [...new Map(studyAttempts.map((item) => [item.sentenceId, item.score])).values()];
+/** Rounded to an integer. Null when there are no scores. */
+export function averageScores(scores: number[]): number | null {
   if (scores.length === 0) return null;
   return Math.round(scores.reduce((sum, score) => sum + score, 0) / scores.length);
+}
+
+/** The average of each sentence's latest study attempt. */
+function computeLastScore({ studyAttempts }: Passage): number | null {
+  const latestScores = new Map(studyAttempts.map(({ sentenceId, score }) => [sentenceId, score]));
+  return averageScores([...latestScores.values()]);
 }
 
 /** The fields that a summary lacks keep their `previous` values until the next download. */

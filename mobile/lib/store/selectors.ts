@@ -40,3 +40,14 @@ export const selectMissingCount = createSelector(
   [selectEntries],
   (entries) => entries.filter(isNotDownloaded).length,
 );
+
+/** True while sync cycles cannot run or keep failing. */
+export function selectIsSyncStalled({ syncStatus }: UserState): boolean {
+  return !syncStatus.hasNetwork || syncStatus.failure !== null;
+}
+
+/** The outbox, unless it is about to drain: showing it then would only make the list flicker. */
+export function selectWaitingMutations(state: UserState): Mutation[] {
+  const isWaiting = selectIsSyncStalled(state) || state.syncStatus.deferralMessage !== null;
+  return isWaiting ? state.outbox.pending : [];
+}

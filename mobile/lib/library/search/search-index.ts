@@ -6,6 +6,8 @@ import { defineIndex } from "../passage-index";
 export type SearchLine = {
   original: string;
   translation: string;
+  /** The translation is the student's own. */
+  isCorrected: boolean;
   originalKey: string;
   translationKey: string;
   /** One word for each token. */
@@ -25,12 +27,15 @@ export function createPaddedKey(text: string): string {
   return ` ${createSearchKey(text)} `;
 }
 
-function buildLine(sentence: Pick<Sentence, "original" | "translation" | "tokens">): SearchLine {
+function buildLine(
+  sentence: Pick<Sentence, "original" | "translation" | "translationCorrection" | "tokens">,
+): SearchLine {
   const { original, translation, tokens } = sentence;
   const lemmaKeys = tokens.map(({ lemma }) => createSearchKey(lemma).replaceAll(" ", ""));
   return {
     original,
     translation,
+    isCorrected: sentence.translationCorrection !== null,
     originalKey: createPaddedKey(original),
     translationKey: createPaddedKey(translation),
     lemmaKey: ` ${lemmaKeys.join(" ")} `,
@@ -41,7 +46,12 @@ function buildLine(sentence: Pick<Sentence, "original" | "translation" | "tokens
 export function buildSearchDocument({ language, sourceText, sentences }: Passage): SearchDocument {
   const untranslatedSentences = splitSentences(language, sourceText)
     .filter(({ text }) => !sentences.some(({ original }) => original === text))
-    .map(({ text }) => ({ original: text, translation: "", tokens: [] }));
+    .map(({ text }) => ({
+      original: text,
+      translation: "",
+      translationCorrection: null,
+      tokens: [],
+    }));
   const lemmas = new Set(sentences.flatMap(({ tokens }) => tokens.map(({ lemma }) => lemma)));
   return {
     lines: [...sentences, ...untranslatedSentences].map(buildLine),

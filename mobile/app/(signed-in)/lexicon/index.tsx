@@ -1,0 +1,1 @@
+export { LexiconScreen as default } from "@/lib/library/lexicon/lexicon-screen";

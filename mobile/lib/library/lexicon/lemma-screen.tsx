@@ -1,0 +1,69 @@
+import { createLookupKey, PART_OF_SPEECH_TERMS, type Language } from "@chiosa/grammar";
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/lib/components/app-text";
+import { RowGroup } from "@/lib/components/card";
+import { LoadingState } from "@/lib/components/empty-state";
+import { Screen } from "@/lib/components/screen";
+import { TopBar } from "@/lib/components/top-bar";
+import { selectEntries } from "@/lib/store/selectors";
+import { useUserSelector } from "@/lib/store/store-context";
+import { SPACING } from "@/lib/theme/theme";
+import { getLearningIndex } from "../learning-index";
+import { useIndexDocuments } from "../use-index-documents";
+import { describeUsage } from "./describe-usage";
+import { buildLexicon, type LexiconItem } from "./lexicon";
+import { NotMet } from "./not-met";
+import { OccurrenceList } from "./occurrence-list";
+
+function LemmaHeader({ item }: { item: LexiconItem }): ReactNode {
+  return (
+    <>
+      <View>
+        <AppText role="heading" variant="ancientTitle">
+          {item.lemma}
+        </AppText>
+        <AppText color="textMuted">{describeUsage(item)}</AppText>
+      </View>
+      <RowGroup>
+        {item.senses.map(({ pos, paradigm, meanings }) => (
+          <View key={`${pos}|${paradigm}`} style={styles.sense}>
+            <AppText variant="partOfSpeech" color="textMuted">
+              {PART_OF_SPEECH_TERMS[pos]}
+            </AppText>
+            {paradigm !== item.lemma && <AppText variant="ancientSmall">{paradigm}</AppText>}
+            {meanings.length > 0 && <AppText variant="bodyStrong">{meanings.join("; ")}</AppText>}
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function LemmaScreen({ language, lemma }: { language: Language; lemma: string }): ReactNode {
+  const entries = useUserSelector(selectEntries);
+  const documents = useIndexDocuments(getLearningIndex);
+  const item = useMemo(
+    () =>
+      documents && buildLexicon(entries, documents, language, createLookupKey(language, lemma))[0],
+    [entries, documents, language, lemma],
+  );
+  return (
+    <Screen>
+      <TopBar />
+      {!documents && <LoadingState />}
+      {documents && !item && <NotMet />}
+      {item && (
+        <OccurrenceList
+          header={<LemmaHeader item={item} />}
+          passageIds={item.passageIds}
+          target={item}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sense: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,6 @@
+import { router } from "expo-router";
+
+/** Without a `position`, the passage reopens where the student left it. */
+export function openPassage(id: string, position?: { sentence: number }): void {
+  router.push({ pathname: "/passage/[id]", params: { id, ...position } });
+}
