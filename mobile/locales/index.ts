@@ -4,3 +4,5 @@ export { default as library } from "./it/library.json";
 export { default as signIn } from "./it/sign-in.json";
 export { default as account } from "./it/account.json";
 export { default as plus } from "./it/plus.json";
+export { default as passage } from "./it/passage.json";
+export { default as word } from "./it/word.json";

@@ -1,6 +1,7 @@
 import type { Sentence } from "@chiosa/contract";
 
-export type ReadingView = "sentences" | "whole";
+export const READING_VIEWS = ["sentences", "whole"] as const;
+export type ReadingView = (typeof READING_VIEWS)[number];
 
 /** One item of the virtualized list. A `parallel` row sets a paragraph beside its translation. */
 export type ReadingRow = {

@@ -20,6 +20,7 @@ const TEXT_VARIANTS = {
   heading: { fontSize: 19, lineHeight: 25, fontWeight: "700" },
   body: { fontSize: 16, lineHeight: 23 },
   bodyStrong: { fontSize: 16, lineHeight: 23, fontWeight: "600" },
+  translation: { fontSize: 17, lineHeight: 26 },
   caption: { fontSize: 14, lineHeight: 19 },
   captionStrong: { fontSize: 14, lineHeight: 19, fontWeight: "600" },
   label: { fontSize: 12, lineHeight: 16, fontWeight: "600" },

@@ -1,3 +1,5 @@
+import { applyCorrections } from "@chiosa/contract";
+import { parseTag } from "@chiosa/grammar";
 import { expect, test } from "vitest";
 import { CAESAR_SENTENCE, createSentence } from "../../../test/fixtures/sentences";
 import {
@@ -46,4 +48,33 @@ test("an uninflected word is described by its part of speech", () => {
 
 test("an undetermined function has no description", () => {
   expect(describeFunction({ function: "indeterminata" })).toBeUndefined();
+});
+
+test("a compound form is contradicted when its auxiliary is", () => {
+  const sentence = structuredClone(CAESAR_SENTENCE);
+  sentence.tokens[7]!.verdict = "contradicted";
+  expect(findWord(sentence, 6)?.status).toBe("contradicted");
+});
+
+function correctProfectus(tag: string) {
+  const correction = {
+    lemma: "proficiscor",
+    pos: "verb",
+    function: "predicato",
+    meaning: "partire",
+  } as const;
+  const wordCorrections = [{ ...correction, ...parseTag(tag), tokenIndex: 6 }];
+  return findWord(applyCorrections({ ...CAESAR_SENTENCE, wordCorrections }), 6);
+}
+
+test("a compound form corrected to another tense stays one word", () => {
+  expect(correctProfectus("ind plup dep 3 sg")).toMatchObject({
+    surface: "profectus est",
+    features: { tense: "plup" },
+    status: "corrected",
+  });
+});
+
+test("a compound form corrected to a participle splits into its words", () => {
+  expect(correctProfectus("part perf dep nom m sg")?.surface).toBe("profectus");
 });

@@ -1,14 +1,26 @@
-import type { Sentence, Token } from "@chiosa/contract";
+import {
+  getVocabularyKey,
+  type Passage,
+  type Sentence,
+  type Token,
+  type VocabularyEntry,
+} from "@chiosa/contract";
 import {
   describeFeatures,
+  describeInflection,
   FUNCTION_TERMS,
   PART_OF_SPEECH_TERMS,
   pickFeatures,
   type Features,
+  type Inflection,
   type Language,
   type LogicalFunction,
+  type PartOfSpeech,
   type Reading,
+  type Verdict,
 } from "@chiosa/grammar";
+
+export type WordStatus = Verdict | "corrected";
 
 /** The unit that a student parses: one token, or all tokens of a compound form (profectus est). */
 export type AnalyzedWord = {
@@ -20,8 +32,16 @@ export type AnalyzedWord = {
   features: Features;
   function: LogicalFunction;
   headIndex: number | null;
-  isCorrected: boolean;
+  status: WordStatus;
 };
+
+/** A compound form is only as certain as its least certain token. */
+function getStatus(sentence: Sentence, members: Token[]): WordStatus {
+  const correctedIndexes = sentence.wordCorrections.map(({ tokenIndex }) => tokenIndex);
+  if (members.some(({ index }) => correctedIndexes.includes(index))) return "corrected";
+  if (members.some(({ verdict }) => verdict === "contradicted")) return "contradicted";
+  return members.every(({ verdict }) => verdict === "confirmed") ? "confirmed" : "unchecked";
+}
 
 export function resolveWord(sentence: Sentence, token: Token): AnalyzedWord {
   const compoundForm = sentence.compoundForms.find((form) =>
@@ -43,9 +63,7 @@ export function resolveWord(sentence: Sentence, token: Token): AnalyzedWord {
     features: pickFeatures(compoundForm ?? token),
     function: rootToken.function,
     headIndex: rootToken.headIndex,
-    isCorrected: sentence.wordCorrections.some(
-      ({ tokenIndex }) => tokenIndex === lexicalToken.index,
-    ),
+    status: getStatus(sentence, members),
   };
 }
 
@@ -77,6 +95,26 @@ export function listDependents(sentence: Sentence, word: AnalyzedWord): Analyzed
 /** The tokens that share a written word with `token`, itself included: populus and que. */
 export function listWrittenParts(sentence: Sentence, token: Token): Token[] {
   return sentence.tokens.filter(({ start }) => start === token.start);
+}
+
+/** The surfaces of `tokenIndexes` in the order given, which need not be that of the text. */
+export function joinSurfaces(sentence: Sentence, tokenIndexes: number[]): string {
+  return tokenIndexes.map((index) => sentence.tokens[index]?.surface).join(" ");
+}
+
+export function findVocabularyEntry(passage: Passage, token: Token): VocabularyEntry | undefined {
+  const key = getVocabularyKey(token);
+  return passage.vocabulary.find((entry) => getVocabularyKey(entry) === key);
+}
+
+/** "sostantivo, III declinazione". */
+export function describeWordClass(
+  language: Language,
+  pos: PartOfSpeech,
+  inflection: Inflection | undefined,
+): string {
+  const inflectionClass = inflection && describeInflection(language, inflection);
+  return [PART_OF_SPEECH_TERMS[pos], inflectionClass].filter(Boolean).join(", ");
 }
 
 /** The parse of a reading, or its part of speech when it does not inflect. */

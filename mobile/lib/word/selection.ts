@@ -6,7 +6,9 @@ export type ConstructionSelection = { sentenceIndex: number; constructionId: str
 /** What the sheet shows and the text highlights. */
 export type Selection = WordSelection | ConstructionSelection;
 
-export type Highlight = "selected" | "head" | "related";
+/** By precedence, for a written word whose parts have different highlights. */
+export const HIGHLIGHTS = ["selected", "head", "related"] as const;
+export type Highlight = (typeof HIGHLIGHTS)[number];
 
 /** The highlight of each token, by index, for a `selection` inside `sentence`. */
 export function getHighlights(
@@ -34,9 +36,12 @@ export function getHighlights(
   return highlights;
 }
 
-/** Null for every sentence but the selected one, so memoized sentences keep their props. */
-export function narrowSelection(selection: Selection | null, sentence: Sentence): Selection | null {
-  return selection?.sentenceIndex === sentence.index ? selection : null;
+/** Null unless `selection` lies in `sentences`, so other memoized sentences keep their props. */
+export function narrowSelection(
+  selection: Selection | null,
+  sentences: Sentence[],
+): Selection | null {
+  return sentences.some(({ index }) => index === selection?.sentenceIndex) ? selection : null;
 }
 
 /** The words before and after `selection`, across sentences. */

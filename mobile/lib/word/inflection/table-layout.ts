@@ -1,9 +1,12 @@
 import {
+  describeFeature,
+  describeFeatures,
   FEATURE_VALUES,
   formatTag,
   type FeatureName,
   type Features,
   type InflectedForm,
+  type Language,
 } from "@chiosa/grammar";
 
 /** The forms that share `features`. */
@@ -81,4 +84,11 @@ export function layOutTables({ forms }: FormGroup): InflectionTable[] {
       })),
     };
   });
+}
+
+/** Unlike a spoken parse, a heading names the positive degree. */
+export function describeHeading(language: Language, features: Features): string {
+  return (
+    describeFeatures(language, features) || (describeFeature(language, features, "degree") ?? "")
+  );
 }

@@ -1,0 +1,69 @@
+import type { Passage } from "@chiosa/contract";
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/lib/components/app-text";
+import { Button } from "@/lib/components/button";
+import { Icon, type IconName } from "@/lib/components/icon";
+import { Touchable } from "@/lib/components/touchable";
+import { useTheme } from "@/lib/contexts/theme-context";
+import { SPACING } from "@/lib/theme/theme";
+import { useScaledWidth } from "../use-scaled-width";
+import { usePracticeLinks } from "./use-practice-links";
+
+const LABELS_MIN_WIDTH = 330;
+
+type ButtonProps = { icon: IconName; label: string; onPress: () => void };
+
+function BarButton({ icon, label, onPress }: ButtonProps): ReactNode {
+  const showsLabel = useScaledWidth() >= LABELS_MIN_WIDTH;
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} />
+      {showsLabel && (
+        <AppText variant="label" color="textMuted">
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+/** The ways to practice a passage, docked under the thumb. */
+export const PracticeBar = memo(function PracticeBar({ passage }: { passage: Passage }): ReactNode {
+  const { t } = useTranslation("passage");
+  const { colors } = useTheme();
+  const { openQuiz } = usePracticeLinks(passage);
+  const params = { id: passage.id };
+  return (
+    <View style={[styles.bar, { borderColor: colors.hairline }]}>
+      <BarButton
+        icon="vocabulary"
+        label={t("actions.vocabulary")}
+        onPress={() => router.push({ pathname: "/passage/[id]/vocabulary", params })}
+      />
+      <BarButton icon="quiz" label={t("actions.quiz")} onPress={openQuiz} />
+      <Button
+        icon="study"
+        label={t("actions.study")}
+        onPress={() => router.push({ pathname: "/passage/[id]/study", params })}
+        style={styles.primary}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  button: { alignItems: "center", justifyContent: "center" },
+  primary: { flex: 1, maxWidth: 320 },
+});

@@ -1,0 +1,115 @@
+import type { Passage } from "@chiosa/contract";
+import { useCallback, useMemo, useRef, type ReactNode } from "react";
+import { FlatList, StyleSheet, View, type ViewToken } from "react-native";
+import { AppText } from "@/lib/components/app-text";
+import { Card } from "@/lib/components/card";
+import { SPACING } from "@/lib/theme/theme";
+import { narrowSelection, type Selection } from "@/lib/word/selection";
+import { getUntranslatedText } from "./generation-state";
+import { ParagraphRow } from "./paragraph-row";
+import { PassageHeader } from "./passage-header";
+import { buildReadingRows, findRowIndex, type ReadingRow, type ReadingView } from "./reading-rows";
+import { SentenceCard } from "./sentence-card";
+import { useSelectionScroll } from "./text/use-selection-scroll";
+import { useScaledWidth } from "./use-scaled-width";
+
+/** Below this width the translation stands under the original. */
+const SIDE_BY_SIDE_MIN_WIDTH = 700;
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 250 };
+
+type Props = {
+  passage: Passage;
+  view: ReadingView;
+  initialSentenceIndex: number;
+  onPositionChange: (sentenceIndex: number) => void;
+  selection: Selection | null;
+  onSelect: (selection: Selection) => void;
+};
+
+export function ReadingList({
+  passage,
+  view,
+  initialSentenceIndex,
+  onPositionChange,
+  selection,
+  onSelect,
+}: Props): ReactNode {
+  const isWide = useScaledWidth() >= SIDE_BY_SIDE_MIN_WIDTH;
+  const rows = useMemo(
+    () => buildReadingRows(passage.sentences, view, isWide),
+    [passage.sentences, view, isWide],
+  );
+  const untranslatedText = getUntranslatedText(passage);
+
+  const listRef = useRef<FlatList<ReadingRow>>(null);
+  const { anchors, viewportRef, scrollProps, paddingBottom, jumpToView } = useSelectionScroll(
+    selection,
+    (options) => listRef.current?.scrollToOffset(options),
+  );
+
+  // Row heights are unknown until layout, so the list mounts up to the initial row and then jumps.
+  const initialRowIndex = findRowIndex(rows, initialSentenceIndex);
+  const initialRowRef = useRef<View>(null);
+  const isJumpPending = useRef(initialRowIndex > 0 || selection !== null);
+  function jumpToInitialRow(): void {
+    if (isJumpPending.current) void jumpToView(initialRowRef.current);
+    isJumpPending.current = false;
+  }
+
+  const reportPosition = useCallback(
+    ({ viewableItems: [firstVisible] }: { viewableItems: ViewToken<ReadingRow>[] }) => {
+      if (firstVisible) onPositionChange(firstVisible.item.sentences[0].index);
+    },
+    [onPositionChange],
+  );
+
+  return (
+    <View ref={viewportRef} style={styles.viewport}>
+      <FlatList
+        {...scrollProps}
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => `${row.kind}-${row.sentences[0].index}`}
+        // A later row reaches the top only if a screenful of rows is mounted below it.
+        initialNumToRender={initialRowIndex === 0 ? 2 : initialRowIndex + 4}
+        maxToRenderPerBatch={2}
+        windowSize={5}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={reportPosition}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListHeaderComponent={<PassageHeader passage={passage} />}
+        renderItem={({ item: row, index }) => {
+          const Row = row.kind === "sentence" ? SentenceCard : ParagraphRow;
+          const isInitial = index === initialRowIndex;
+          return (
+            <View
+              ref={isInitial ? initialRowRef : undefined}
+              onLayout={isInitial ? jumpToInitialRow : undefined}
+            >
+              <Row
+                passage={passage}
+                row={row}
+                isWide={isWide}
+                selection={narrowSelection(selection, row.sentences)}
+                onSelect={onSelect}
+                anchors={anchors}
+              />
+            </View>
+          );
+        }}
+        ListFooterComponent={
+          untranslatedText === "" ? null : (
+            <Card>
+              <AppText variant="ancient">{untranslatedText}</AppText>
+            </Card>
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,110 @@
+import { memo, type ReactNode, type Ref } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { AppText } from "@/lib/components/app-text";
+import { i18n } from "@/lib/i18n/i18n";
+import { MIN_TOUCH_SIZE } from "@/lib/theme/theme";
+import { ConstructionLine } from "@/lib/word/construction/construction-line";
+import type { Highlight, Selection } from "@/lib/word/selection";
+import { WORD_INSET, WordText, type WordMark } from "@/lib/word/word-text";
+import type { UnderlineLanes } from "./underline-lanes";
+import type { WrittenWord } from "./written-words";
+
+type Props = {
+  sentenceIndex: number;
+  word: WrittenWord;
+  lanes: UnderlineLanes;
+  highlight: Highlight | undefined;
+  mark: WordMark | undefined;
+  onSelect: (selection: Selection) => void;
+  ref: Ref<View> | undefined;
+};
+
+const MARK_LABEL_KEYS = {
+  doubtful: "word:verdict.contradicted",
+  corrected: "word:verdict.corrected",
+} as const;
+
+/** One word of running text with the underlines below it. A passage mounts hundreds of these. */
+export const WordCell = memo(function WordCell({
+  sentenceIndex,
+  word,
+  lanes,
+  highlight,
+  mark,
+  onSelect,
+  ref,
+}: Props): ReactNode {
+  const [tokenIndex] = word.tokenIndexes;
+  const text = (
+    <>
+      {word.prefix !== "" && (
+        <AppText variant="ancient" style={styles.prefix}>
+          {word.prefix}
+        </AppText>
+      )}
+      <WordText text={word.text} highlight={highlight} mark={mark} />
+      {word.suffix !== "" && (
+        <AppText variant="ancient" style={styles.suffix}>
+          {word.suffix}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <View ref={ref} style={styles.cell}>
+      {tokenIndex === undefined ? (
+        <View style={styles.word}>{text}</View>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={mark ? `${word.text}, ${i18n.t(MARK_LABEL_KEYS[mark])}` : word.text}
+          aria-expanded={highlight === "selected" || undefined}
+          onPress={() => onSelect({ sentenceIndex, tokenIndex })}
+          style={({ pressed }) => [
+            styles.word,
+            lanes.length === 0 && styles.fill,
+            pressed && styles.pressed,
+          ]}
+        >
+          {text}
+        </Pressable>
+      )}
+      {lanes.map((segment, laneIndex) =>
+        segment === null ? (
+          <View key={laneIndex} style={styles.lane} />
+        ) : (
+          // Screen readers reach a construction through its chip, not once under each word.
+          <Pressable
+            key={laneIndex}
+            aria-hidden
+            tabIndex={-1}
+            testID={`underline-${segment.construction.type}`}
+            onPress={() => onSelect({ sentenceIndex, constructionId: segment.construction.id })}
+            style={[
+              styles.lane,
+              laneIndex === lanes.length - 1 && styles.lastLane,
+              segment.isStart && styles.laneStart,
+              segment.isEnd && styles.laneEnd,
+            ]}
+          >
+            <ConstructionLine type={segment.construction.type} isGap={segment.isGap} />
+          </Pressable>
+        ),
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%" },
+  word: { minWidth: 24, flexDirection: "row", alignItems: "flex-start", justifyContent: "center" },
+  fill: { flexGrow: 1 },
+  pressed: { opacity: 0.6 },
+  prefix: { marginTop: 1, marginLeft: WORD_INSET, marginRight: 1 - WORD_INSET },
+  suffix: { marginTop: 1, marginLeft: 1 - WORD_INSET, marginRight: WORD_INSET },
+  lane: { minHeight: 7, paddingTop: 1 },
+  lastLane: { minHeight: 10, flexGrow: 1 },
+  laneStart: { paddingLeft: WORD_INSET },
+  laneEnd: { paddingRight: WORD_INSET },
+});

@@ -1,0 +1,42 @@
+import type { Construction, Sentence } from "@chiosa/contract";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/lib/components/app-text";
+import { ProvenanceBadge } from "@/lib/components/badge";
+import { Button } from "@/lib/components/button";
+import { quoteTokens } from "@/lib/passage/text/written-words";
+import { Field } from "../field";
+
+type Props = { sentence: Sentence; construction: Construction; isHint: boolean };
+
+export function ConstructionDetails({ sentence, construction, isHint }: Props): ReactNode {
+  const { t } = useTranslation("word");
+  const { type, note, tokenIndexes } = construction;
+  return (
+    <>
+      <AppText variant="ancientSmall" color="textMuted">
+        {quoteTokens(sentence, tokenIndexes)}
+      </AppText>
+      {note !== "" && !isHint && (
+        <Field
+          label={t("construction.inSentence")}
+          badge={<ProvenanceBadge provenance="generated" />}
+        >
+          <AppText>{note}</AppText>
+        </Field>
+      )}
+      <Field label={t("construction.inGeneral")}>
+        <AppText>{t(`construction.explanations.${type}`)}</AppText>
+      </Field>
+      {!isHint && (
+        <Button
+          variant="secondary"
+          icon="library"
+          label={t("construction.showAll")}
+          onPress={() => router.push({ pathname: "/lexicon/construction", params: { type } })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,143 @@
+import type { VocabularyEntry } from "@chiosa/contract";
+import { formatTag, inflect, type Inflection, type Language } from "@chiosa/grammar";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/lib/components/app-text";
+import { Divider } from "@/lib/components/card";
+import { Chip } from "@/lib/components/chip";
+import { Notice } from "@/lib/components/notice";
+import { Screen, ScreenScroll } from "@/lib/components/screen";
+import { TopBar } from "@/lib/components/top-bar";
+import { NoAnalysisScreen } from "@/lib/passage/passage-loader";
+import type { PassageScreenProps } from "@/lib/passage/passage-route";
+import { SPACING } from "@/lib/theme/theme";
+import {
+  describeWordClass,
+  findVocabularyEntry,
+  findWord,
+  type AnalyzedWord,
+} from "../analyzed-word";
+import { WrappingRow } from "../field";
+import { InflectionGrid } from "./inflection-grid";
+import { findMarkedForms } from "./marked-forms";
+import {
+  describeHeading,
+  layOutTables,
+  listSections,
+  listSubsections,
+  type FormGroup,
+} from "./table-layout";
+
+type Props = {
+  language: Language;
+  word: AnalyzedWord;
+  entry: VocabularyEntry;
+  inflection: Inflection;
+};
+
+function InflectionTables({ language, word, entry, inflection }: Props): ReactNode {
+  const { t } = useTranslation("word");
+  const forms = useMemo(() => inflect(language, inflection), [language, inflection]);
+  const markedForms = findMarkedForms(forms, word);
+  const [sectionTag, setSectionTag] = useState<string>();
+  const [subsectionTag, setSubsectionTag] = useState<string>();
+
+  /** Until the student chooses, the open group is the one that holds the word of the text. */
+  function findOpenGroup(
+    groups: FormGroup[],
+    chosenTag: string | undefined,
+  ): FormGroup | undefined {
+    return (
+      groups.find((group) => formatTag(group.features) === chosenTag) ??
+      groups.find((group) => group.forms.some((form) => markedForms.includes(form))) ??
+      groups[0]
+    );
+  }
+
+  function renderChips(
+    groups: FormGroup[],
+    openGroup: FormGroup | undefined,
+    onChoose: (tag: string) => void,
+  ): ReactNode {
+    return (
+      <WrappingRow>
+        {groups.map((group) => (
+          <Chip
+            key={formatTag(group.features)}
+            label={describeHeading(language, group.features)}
+            isSelected={group === openGroup}
+            onPress={() => onChoose(formatTag(group.features))}
+          />
+        ))}
+      </WrappingRow>
+    );
+  }
+
+  const sections = listSections(forms);
+  const section = findOpenGroup(sections, sectionTag);
+  const subsections = section ? listSubsections(section) : [];
+  const subsection = findOpenGroup(subsections, subsectionTag);
+
+  return (
+    <ScreenScroll>
+      <View>
+        <AppText role="heading" variant="ancientTitle">
+          {entry.lemma}
+        </AppText>
+        <AppText variant="ancientSmall">{entry.paradigm}</AppText>
+        <AppText variant="partOfSpeech" color="textMuted">
+          {describeWordClass(language, entry.pos, inflection)}
+        </AppText>
+      </View>
+      {entry.paradigmSource === "model" && (
+        <Notice tone="warning" icon="generated" message={t("inflection.generated")} />
+      )}
+      {markedForms.length === 0 && (
+        <Notice message={t("inflection.notMarked", { word: word.surface })} />
+      )}
+      {sections.length > 1 && (
+        <View style={{ gap: SPACING.xs }}>
+          {renderChips(sections, section, setSectionTag)}
+          {subsection?.features.tense && (
+            <>
+              <Divider />
+              {renderChips(subsections, subsection, setSubsectionTag)}
+            </>
+          )}
+        </View>
+      )}
+      {subsection &&
+        layOutTables(subsection).map((table) => (
+          <InflectionGrid
+            key={formatTag(table.caption)}
+            language={language}
+            table={table}
+            markedForms={markedForms}
+          />
+        ))}
+    </ScreenScroll>
+  );
+}
+
+export function InflectionScreen({
+  passage,
+  sentenceIndex = 0,
+  tokenIndex = 0,
+}: PassageScreenProps): ReactNode {
+  const sentence = passage.sentences[sentenceIndex];
+  const word = sentence && findWord(sentence, tokenIndex);
+  const entry = word && findVocabularyEntry(passage, word.token);
+  if (!word || !entry?.inflection) return <NoAnalysisScreen />;
+  return (
+    <Screen>
+      <TopBar />
+      <InflectionTables
+        language={passage.language}
+        word={word}
+        entry={entry}
+        inflection={entry.inflection}
+      />
+    </Screen>
+  );
+}

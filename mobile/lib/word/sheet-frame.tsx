@@ -1,0 +1,93 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/lib/components/icon-button";
+import { DisclaimerNotice } from "@/lib/components/notice";
+import { SHEET_APPEARANCE } from "@/lib/components/sheet";
+import { useTheme } from "@/lib/contexts/theme-context";
+import { useHardwareBack } from "@/lib/hooks/use-hardware-back";
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/lib/theme/theme";
+
+const COLLAPSED_HEIGHT_RATIO = 0.54;
+const COLLAPSED_MAX_HEIGHT = 520;
+
+export function useCollapsedSheetHeight(): number {
+  const { height } = useWindowDimensions();
+  return Math.min(Math.round(height * COLLAPSED_HEIGHT_RATIO), COLLAPSED_MAX_HEIGHT);
+}
+
+type Props = PropsWithChildren<{
+  /** The body scrolls back to its top when this changes. */
+  contentId: string;
+  title: ReactNode;
+  /** Icon buttons beside the close button. */
+  actions?: ReactNode;
+  onClose: () => void;
+}>;
+
+/** A bottom sheet without a backdrop: the text above it stays tappable. */
+export function SheetFrame({ contentId, title, actions, onClose, children }: Props): ReactNode {
+  const { t } = useTranslation(["word", "common"]);
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const collapsedHeight = useCollapsedSheetHeight();
+  const snapPoints = useMemo(() => [collapsedHeight, "100%"], [collapsedHeight]);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  useHardwareBack(onClose);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentId]);
+
+  return (
+    <BottomSheet
+      {...SHEET_APPEARANCE}
+      enablePanDownToClose
+      enableDynamicSizing={false}
+      snapPoints={snapPoints}
+      topInset={insets.top + SPACING.sm}
+      onClose={onClose}
+      style={{
+        marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH.regular) / 2),
+        borderRadius: RADIUS.sheet,
+        boxShadow: `0 0 24px -8px ${colors.scrim}`,
+      }}
+    >
+      <View role="dialog" aria-label={t("sheetLabel")} style={styles.dialog}>
+        <View style={styles.header}>
+          <View style={styles.title}>{title}</View>
+          <View style={styles.actions}>
+            {actions}
+            <IconButton icon="close" label={t("common:close")} onPress={onClose} />
+          </View>
+        </View>
+        <BottomSheetScrollView ref={scrollRef}>
+          <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            {children}
+            <DisclaimerNotice />
+          </View>
+        </BottomSheetScrollView>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    // A long title wraps below the buttons, which then stay under the thumb.
+    flexWrap: "wrap-reverse",
+    alignItems: "center",
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  actions: { flexDirection: "row", marginLeft: "auto" },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,83 @@
+import type { Passage, Sentence, VocabularyEntry } from "@chiosa/contract";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/lib/components/button";
+import { useToast } from "@/lib/contexts/toast-context";
+import { useLemmaPassages } from "@/lib/library/use-lemma-passages";
+import { ActionLink, ActionLinkRow } from "@/lib/passage/actions/action-link";
+import { usePracticeLinks } from "@/lib/passage/actions/use-practice-links";
+import { usePassageActions } from "@/lib/store/use-passage-actions";
+import type { AnalyzedWord } from "./analyzed-word";
+
+type Props = {
+  passage: Passage;
+  sentence: Sentence;
+  word: AnalyzedWord;
+  entry: VocabularyEntry | undefined;
+  isHint: boolean;
+};
+
+export function WordActions({ passage, sentence, word, entry, isHint }: Props): ReactNode {
+  const { t } = useTranslation("word");
+  const { showError } = useToast();
+  const { correctWord } = usePassageActions();
+  const { openTutor } = usePracticeLinks(passage);
+  const { token } = word;
+  const params = { id: passage.id, sentence: sentence.index, token: token.index };
+  return (
+    <ActionLinkRow>
+      {entry?.inflection && (
+        <ActionLink
+          icon="table"
+          label={t("actions.inflection")}
+          onPress={() => router.push({ pathname: "/passage/[id]/inflection", params })}
+        />
+      )}
+      {!isHint && (
+        <>
+          <ActionLink
+            icon="tutor"
+            label={t("actions.why")}
+            onPress={() => openTutor(sentence, token.index)}
+          />
+          <ActionLink
+            icon="edit"
+            label={t("actions.correct")}
+            onPress={() => router.push({ pathname: "/passage/[id]/correct-word", params })}
+          />
+          {word.status === "corrected" && (
+            <ActionLink
+              icon="undo"
+              label={t("actions.undo")}
+              onPress={() =>
+                void correctWord(passage.id, sentence.id, token.index, null).catch(showError)
+              }
+            />
+          )}
+        </>
+      )}
+    </ActionLinkRow>
+  );
+}
+
+export function LemmaPassagesLink({
+  passage,
+  lemma,
+}: {
+  passage: Passage;
+  lemma: string;
+}): ReactNode {
+  const { t } = useTranslation("word");
+  const { language } = passage;
+  const count = useLemmaPassages(language, lemma).filter(({ id }) => id !== passage.id).length;
+  if (count === 0) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="library"
+      label={t("actions.otherPassages", { count })}
+      onPress={() => router.push({ pathname: "/lexicon/lemma", params: { language, lemma } })}
+    />
+  );
+}

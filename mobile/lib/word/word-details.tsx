@@ -1,0 +1,53 @@
+import type { Passage, Sentence } from "@chiosa/contract";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Divider } from "@/lib/components/card";
+import { findVocabularyEntry, type AnalyzedWord } from "./analyzed-word";
+import type { Selection } from "./selection";
+import { LemmaPassagesLink, WordActions } from "./word-actions";
+import { WordCheck } from "./word-check";
+import { WordMorphology } from "./word-morphology";
+import { WordSummary } from "./word-summary";
+import { WordSyntax } from "./word-syntax";
+
+type Props = {
+  passage: Passage;
+  sentence: Sentence;
+  word: AnalyzedWord;
+  isHint: boolean;
+  onSelect: (selection: Selection) => void;
+};
+
+export function WordDetails({ passage, sentence, word, isHint, onSelect }: Props): ReactNode {
+  const { language } = passage;
+  const entry = findVocabularyEntry(passage, word.token);
+  const check = <WordCheck key={word.token.id} passage={passage} sentence={sentence} word={word} />;
+  const isDoubtful = word.status === "contradicted";
+  return (
+    <>
+      <View>
+        <WordSummary
+          language={language}
+          sentence={sentence}
+          word={word}
+          entry={entry}
+          onSelect={onSelect}
+        />
+        <WordActions
+          passage={passage}
+          sentence={sentence}
+          word={word}
+          entry={entry}
+          isHint={isHint}
+        />
+        <Divider />
+      </View>
+      {isDoubtful && check}
+      <WordSyntax sentence={sentence} word={word} isHint={isHint} onSelect={onSelect} />
+      <Divider />
+      <WordMorphology language={language} word={word} entry={entry} />
+      {!isDoubtful && check}
+      {!isHint && <LemmaPassagesLink passage={passage} lemma={word.token.lemma} />}
+    </>
+  );
+}

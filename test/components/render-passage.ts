@@ -1,0 +1,16 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createPassage } from "../fixtures/passages";
+import { renderApp } from "./render-app";
+
+/** Renders the app at `path` under the route of `passage`. */
+export function renderPassage(
+  path = "",
+  passage = createPassage(),
+  options: Parameters<typeof renderApp>[0] = {},
+) {
+  return renderApp({ url: `/passage/${passage.id}${path}`, passages: [passage], ...options });
+}
+
+export async function pressControl(name: string | RegExp, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
