@@ -1,13 +1,14 @@
 import type { FormCheck } from "../check/language-engine";
 import { startsWithCapital } from "../text/characters";
 import { createLookupKey } from "../text/lookup-key";
-import type { Inflection, Lexeme, WordClaim } from "../types";
+import type { Lexeme, WordClaim } from "../types";
 import { fitsClaim } from "./claim-fit";
 import type { Ending } from "./endings/ending-table";
 import { createFormIndex, type Match } from "./form-index";
-import { findEntryMatches, findLemmaEntries, parseClaimedParadigm, selectEntry } from "./lexemes";
-import { guessInflections } from "./paradigm/guess-inflections";
-import { findMatches, isRareEntry, listMatchReadings } from "./readings";
+import { findEntryMatches, findLemmaEntries, selectEntry } from "./lexemes";
+import { guessParadigms } from "./paradigm/guess-paradigms";
+import { parseParadigm, splitParadigm } from "./paradigm/parse-paradigm";
+import { isCommonForm, isRareEntry, listMatchReadings } from "./readings";
 
 function locateEnding(
   surface: string,
@@ -27,20 +28,26 @@ function locateEnding(
     : { endingStart };
 }
 
-function createClaimedLexeme(claim: WordClaim): Lexeme {
-  return {
-    lemma: claim.lemma,
-    pos: claim.pos,
-    paradigm: claim.paradigm || claim.lemma,
-    paradigmSource: "model",
-  };
+function createClaimedLexeme({ lemma, pos }: WordClaim, paradigm = lemma): Lexeme {
+  const inflection = parseParadigm(pos, splitParadigm(paradigm));
+  const traits = inflection?.traits ?? [];
+  if (traits.includes("name") && !traits.includes("plural")) traits.push("singular");
+  return { lemma, pos, paradigm, paradigmSource: "model", ...(inflection && { inflection }) };
 }
 
-function matchInflections(claim: WordClaim, inflections: Inflection[]): Match[] {
-  const lexeme = createClaimedLexeme(claim);
-  return createFormIndex(
-    inflections.map((inflection) => ({ lexeme: { ...lexeme, inflection }, rank: 0 })),
-  )(claim.surface);
+function matchParadigms(claim: WordClaim, paradigms: string[]): Match[] {
+  const entries = paradigms.map((paradigm) => ({ lexeme: createClaimedLexeme(claim, paradigm), rank: 0 }));
+  return createFormIndex(entries.filter(({ lexeme }) => lexeme.inflection))(claim.surface);
+}
+
+/** A text that uses a plural, a locative or a degree proves that the table should have it. */
+function extendTable(lexeme: Lexeme, { features, isRare }: Ending): Lexeme {
+  if (!lexeme.inflection || !isRare) return lexeme;
+  const traits = new Set(lexeme.inflection.traits);
+  if (features.number === "pl") traits.delete("singular");
+  if (features.case === "loc") traits.add("locative");
+  if (features.degree === "comp" || features.degree === "sup") traits.add("comparable");
+  return { ...lexeme, inflection: { ...lexeme.inflection, traits: [...traits] } };
 }
 
 /** Undefined when `matches` is empty, so that the next source of forms can be tried. */
@@ -60,44 +67,35 @@ function judgeMatches(claim: WordClaim, matches: Match[]): FormCheck | undefined
   const { lexeme } = entry;
   const ending = fitting.find((match) => match.entry === entry)?.ending;
   return ending
-    ? { verdict: "confirmed", lemmaReadings, lexeme, ...locateEnding(claim.surface, ending) }
+    ? { verdict: "confirmed", lemmaReadings, lexeme: extendTable(lexeme, ending), ...locateEnding(claim.surface, ending) }
     : { verdict: "contradicted", rule: "form", lemmaReadings, lexeme };
 }
 
-function checkByClaimedParadigm(claim: WordClaim): FormCheck | undefined {
-  const inflection = parseClaimedParadigm(claim);
-  if (!inflection) return undefined;
-  const { traits } = inflection;
-  if (traits.includes("name") && !traits.includes("plural") && claim.number !== "pl")
-    traits.push("singular");
-  if (traits.includes("name") && claim.case === "loc") traits.push("locative");
-  return judgeMatches(claim, matchInflections(claim, [inflection]));
-}
-
-/** A guessed declension can confirm a form, but is not certain enough to show as a table. */
 function checkByLemmaAlone(claim: WordClaim): FormCheck | undefined {
-  const check = judgeMatches(
-    claim,
-    matchInflections(claim, guessInflections(claim.pos, claim.lemma)),
-  );
-  return check && { ...check, lexeme: createClaimedLexeme(claim) };
+  const genderLabel = claim.pos === "noun" && claim.gender ? `, ${claim.gender}.` : "";
+  const paradigms = guessParadigms(claim.pos, claim.lemma).map((paradigm) => paradigm.endsWith("n.") ? paradigm : paradigm + genderLabel);
+  const check = judgeMatches(claim, matchParadigms(claim, paradigms));
+  // One form fixes a whole table only in the first two declensions.
+  const isTableCertain = check?.verdict === "confirmed" && /^(noun[12]|adj1)/.test(check.lexeme.inflection?.pattern ?? "");
+  return check && !isTableCertain ? { ...check, lexeme: createClaimedLexeme(claim) } : check;
 }
 
 /** Takes the forms of the lemma from the lexicon, else its claimed paradigm, else its ending. */
 export function checkLatinForm(claim: WordClaim): FormCheck {
   const entries = findLemmaEntries(claim);
   const lexiconCheck = judgeMatches(claim, findEntryMatches(claim, entries));
-  const isInLexicon = entries.some(({ lexeme }) => lexeme.pos === claim.pos);
-  if (lexiconCheck && (lexiconCheck.verdict === "confirmed" || isInLexicon)) return lexiconCheck;
+  if (lexiconCheck?.verdict === "confirmed") return lexiconCheck;
 
-  // A lemma that the lexicon lacks is no explanation for a form of a common word.
-  const isCommonWord = findMatches(claim.surface).some(
-    (match) => !isRareEntry(claim.surface, match),
-  );
-  const check = checkByClaimedParadigm(claim) ?? checkByLemmaAlone(claim) ?? lexiconCheck;
-  if (check) return check;
-  const lexeme = selectEntry(claim, entries)?.lexeme ?? createClaimedLexeme(claim);
-  return isCommonWord && !startsWithCapital(claim.lemma)
-    ? { verdict: "contradicted", rule: "lemma", lemmaReadings: [], lexeme }
-    : { verdict: "unchecked", lemmaReadings: [], lexeme };
+  const knownLexeme = lexiconCheck?.lexeme ?? selectEntry(claim, entries)?.lexeme;
+  const lexeme = knownLexeme ?? createClaimedLexeme(claim, claim.paradigm || claim.lemma);
+  const isUnlistedName = startsWithCapital(claim.lemma) && !(knownLexeme?.pos === claim.pos && startsWithCapital(knownLexeme.lemma));
+  // An invented lemma (tulo for tulit) must not pass because it would inflect regularly.
+  if (!isUnlistedName && isCommonForm(claim.surface)) {
+    return lexiconCheck ?? { verdict: "contradicted", rule: "lemma", lemmaReadings: [], lexeme };
+  }
+
+  const paradigmCheck = judgeMatches(claim, matchParadigms(claim, claim.paradigm ? [claim.paradigm] : []));
+  if (paradigmCheck) return paradigmCheck;
+  if (lexiconCheck?.lexeme.pos === claim.pos && !isUnlistedName) return lexiconCheck;
+  return checkByLemmaAlone(claim) ?? { verdict: "unchecked", lemmaReadings: [], lexeme };
 }

@@ -19,11 +19,11 @@ function isHeadword({ entry, ending }: Match): boolean {
   );
 }
 
-export function parseClaimedParadigm({ pos, paradigm }: WordClaim): Inflection | undefined {
+function parseClaimedParadigm({ pos, paradigm }: WordClaim): Inflection | undefined {
   return paradigm ? parseParadigm(pos, splitParadigm(paradigm)) : undefined;
 }
 
-/** The entries that the claimed lemma can name. The name Crassus does not name the word crassus. */
+/** The entries that the claimed lemma can name. The name Crassus does not name the adjective. */
 export function findLemmaEntries({ lemma, pos }: WordClaim): Entry[] {
   const isName = pos === "noun" && startsWithCapital(lemma);
   const key = createSpellingKey(lemma);
@@ -31,7 +31,7 @@ export function findLemmaEntries({ lemma, pos }: WordClaim): Entry[] {
     (match) => isHeadword(match) || createSpellingKey(match.entry.lexeme.lemma) === key,
   );
   const entries = [...new Set(matches.map((match) => match.entry))];
-  return isName ? entries.filter(({ lexeme }) => startsWithCapital(lexeme.lemma)) : entries;
+  return isName ? entries.filter(({ lexeme }) => lexeme.pos === "noun" || startsWithCapital(lexeme.lemma)) : entries;
 }
 
 function countSharedParts(first: Inflection | undefined, second: Inflection | undefined): number {

@@ -81,9 +81,15 @@ export function isRareEntry(surface: string, match: Match): boolean {
   return getEntryPenalty(surface, match) >= RARE_RANK;
 }
 
+export function isCommonForm(surface: string): boolean {
+  return findMatches(surface).some((match) => !isRareEntry(surface, match) && !match.ending.isRare);
+}
+
 /** A noun of common gender gives one reading for each gender. */
 export function listMatchReadings({ entry, ending }: Match, isRare = ending.isRare): FormReading[] {
   const { lemma, pos, inflection } = entry.lexeme;
+  const { case: grammaticalCase, degree } = ending.features;
+  if (degree && !grammaticalCase) return [{ lemma, pos: "adv", degree, isRare }];
   const reading = { lemma, pos, ...ending.features, isRare };
   const genders = inflection && !reading.gender ? listGenders(inflection) : [];
   return genders.length > 0 ? genders.map((gender) => ({ ...reading, gender })) : [reading];

@@ -1,5 +1,5 @@
 import {
-  defineTable,
+ defineCell, defineTable,
   deriveTable,
   joinTables,
   markRare,
@@ -94,27 +94,25 @@ const COMPARATIVE_NOMINATIVE = defineTable(`
   voc     | or | or | us
 `);
 
+/** An adjective's cell without a case is its adverb: alte, altius, altissime. */
+export const FIRST_CLASS_ADVERB = defineCell("", "(e) (iter)");
+export const SECOND_CLASS_ADVERB = defineCell("", "(iter) (ter) (er)");
+
 /** Follows alti-, mai-, min-. */
-export const COMPARATIVE = joinTables(
-  COMPARATIVE_NOMINATIVE,
-  deriveTable("or", CONSONANT_STEM, "comp"),
-);
+export const COMPARATIVE = joinTables(COMPARATIVE_NOMINATIVE, deriveTable("or", CONSONANT_STEM, "comp"), defineCell("comp", "(us)"));
 
 /** Follows altissim-, optim-. */
-export const SUPERLATIVE = deriveTable("", FIRST_CLASS, "sup");
+export const SUPERLATIVE = joinTables(deriveTable("", FIRST_CLASS, "sup"), defineCell("sup", "(e)"));
 
 export const REGULAR_COMPARATIVE = deriveTable("i", COMPARATIVE);
 
-export const REGULAR_SUPERLATIVE = joinTables(
-  deriveTable("issim", SUPERLATIVE),
-  markRare(deriveTable("issum", SUPERLATIVE)),
-);
+export const REGULAR_SUPERLATIVE = deriveTable("issim", SUPERLATIVE);
 
 /** Follows the nominative in -er. */
-export const ER_SUPERLATIVE = joinTables(
-  deriveTable("rim", SUPERLATIVE),
-  markRare(deriveTable("rum", SUPERLATIVE)),
-);
+export const ER_SUPERLATIVE = deriveTable("rim", SUPERLATIVE);
+
+/** A participle used as an adjective can be compared: doctior, amantissimus. */
+export const PARTICIPLE_DEGREES = markRare(joinTables(REGULAR_COMPARATIVE, REGULAR_SUPERLATIVE));
 
 const PARTICIPLE_OBLIQUE = replaceCells(
   ONE_ENDING,
@@ -128,6 +126,6 @@ const PARTICIPLE_OBLIQUE = replaceCells(
 export function derivePresentParticiple(nominative: string, obliqueInfix: string): EndingTable {
   return joinTables(
     deriveTable(nominative, ONE_ENDING_NOMINATIVE, "part pres act"),
-    deriveTable(obliqueInfix, PARTICIPLE_OBLIQUE, "part pres act"),
+    deriveTable(obliqueInfix, joinTables(PARTICIPLE_OBLIQUE, PARTICIPLE_DEGREES), "part pres act"),
   );
 }

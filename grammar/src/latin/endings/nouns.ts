@@ -161,9 +161,15 @@ export const SECOND_GREEK_VARIANTS = defineTable(`
 `);
 
 export const THIRD_GREEK_VARIANTS = defineTable(`
-      | sg                 | pl
-  gen | (os) (eos)         | (on)
-  acc | (a) (en) (in) (im) | (as)
+      | sg            | pl
+  gen | (os) (eos)    | (on)
+  acc | (a) (in) (im) | (as)
+`);
+
+/** Socrates, -is */
+export const THIRD_GREEK_ES_VARIANTS = defineTable(`
+     | gen | acc       | voc
+  sg | (i) | (en) (ea) | (e)
 `);
 
 export const FOURTH = defineTable(`

@@ -1,5 +1,5 @@
 // The forms built on the perfect stem (laudav-) and the supine stem (laudat-) of every verb.
-import { FIRST_CLASS } from "./adjectives";
+import { FIRST_CLASS, PARTICIPLE_DEGREES } from "./adjectives";
 import {
   defineCell,
   defineTable,
@@ -48,7 +48,7 @@ export const SYNCOPATED_PERFECT_IN_IVI = joinTables(
 );
 
 export const SUPINE_SYSTEM = joinTables(
-  deriveTable("", FIRST_CLASS, "part perf pass"),
+  deriveTable("", joinTables(FIRST_CLASS, PARTICIPLE_DEGREES), "part perf pass"),
   defineTable(`
     pass        | 1 sg     | 2 sg     | 3 sg     | 1 pl      | 2 pl      | 3 pl
     ind perf    | us_sum   | us_es    | us_est   | i_sumus   | i_estis   | i_sunt

@@ -90,7 +90,13 @@ quamquam · quamvis · quam · quasi · tamquam · sicut (sicuti) · velut (velu
 
 const OCCASIONAL_CONJUNCTIONS = `licet · modo · quo · utrum · vero · verum · quoque`;
 
+const ADVERBS = `
+non · haud (haut) · deinde (dein) · exinde (exin) · proinde (proin) · satis (sat) · nempe · ubinam
+quamobrem · quamdiu · etiamtum · nonnisi · magis · multum, plus, plurimum
+`;
+
 export const FUNCTION_WORDS = [
+  ...parseEntries("adv", 1, ADVERBS),
   ...parseEntries("prep", 0, PREPOSITIONS),
   ...parseEntries("conj", 0, CONJUNCTIONS),
   ...parseEntries("pron", 0, PRONOUNS),

@@ -101,20 +101,20 @@ uter, utris, m. | gen pl=utrium
 `;
 
 const ADJECTIVES = `
-bonus, -a, -um | comparative=meli; superlative=optim/optum
-malus, -a, -um | comparative=pei; superlative=pessim/pessum
-magnus, -a, -um | comparative=mai; superlative=maxim/maxum
-parvus, -a, -um | comparative=min; superlative=minim/minum
-multus, -a, -um | pattern=multus; stem=mult; comparative=pl; superlative=plurim/plurum
+bonus, -a, -um | comparative=meli; superlative=optim
+malus, -a, -um | comparative=pei; superlative=pessim
+magnus, -a, -um | comparative=mai; superlative=maxim
+parvus, -a, -um | comparative=min; superlative=minim
+multus, -a, -um | pattern=multus; stem=mult; comparative=pl; superlative=plurim
 superus, -a, -um | comparative=superi; superlative=summ/suprem
-inferus, -a, -um | comparative=inferi; superlative=infim/im/infum
+inferus, -a, -um | comparative=inferi; superlative=infim/im
 posterus, -a, -um | comparative=posteri; superlative=postrem/postum
 exterus, -a, -um | comparative=exteri; superlative=extrem/extim
 prior, prius | superlative=prim
-propior, propius | superlative=proxim/proxum
-ulterior, ulterius | superlative=ultim/ultum
+propior, propius | superlative=proxim
+ulterior, ulterius | superlative=ultim
 citerior, citerius | superlative=citim
-interior, interius | superlative=intim/intum
+interior, interius | superlative=intim
 deterior, deterius | superlative=deterrim
 potior, potius | superlative=potissim
 ocior, ocius | superlative=ocissim

@@ -63,6 +63,8 @@ const PRINCIPAL_PARTS = `
 accido, -is, accidi, -ĕre | intransitive
 occīdo, -is, occīdi, occīsum, -ĕre
 alo, -is, alui, altum (alitum), -ĕre
+comedo, -is, comedi, comesum, -ĕre | ind pres act 3 sg=comedit (comest); inf pres act=comedere (comesse)
+incumbo, -is, incubui, incubitum, -ĕre | intransitive
 bibo, -is, bibi, -ĕre
 careo, -es, carui, -ēre | future=carit; intransitive
 circumfundo, -is, circumfudi, circumfusum, -ĕre

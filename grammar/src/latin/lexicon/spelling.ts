@@ -18,6 +18,10 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/uol(?=[gnpt])/, "uul"],
   [/uo(?=r[st]|st[er])/, "ue"],
   [/^lub(?=[eiu])/, "lib"],
+  [/uo(?=m$|nt$|ntur$)/, "uu"],
+  [/(iss|err|ess|max|opt|prox|min|plur|ult|int|inf|aest|exist|finit|marit|legit|lacr)um(?=[aeiou])/, "$1im"],
+  [/^(peri|uin|sae|ora|po|guberna|specta)cl/, "$1cul"],
+  [/^(cott|quot)idi/, "cotidi"],
   [/^causs/, "caus"],
   [/(cu|nu|^u|ta|qua)nqu/, "$1mqu"],
 ];

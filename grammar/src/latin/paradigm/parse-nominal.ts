@@ -77,7 +77,8 @@ export function parseNoun([nominative = "", genitive = "", ...labels]: string[])
   if (!/.[io]s$/.test(fullGenitive)) return undefined;
   const stem = fullGenitive.slice(0, -2);
   const pattern = selectThirdDeclension(nominative, stem, traits.includes("n"));
-  return { pattern, stems: { nominative, stem, ...(isName && { greek: stem }) }, traits };
+  const variantsKey = nominative === `${stem}es` ? "greek-es" : "greek";
+  return { pattern, stems: { nominative, stem, ...(isName && { [variantsKey]: stem }) }, traits };
 }
 
 /** `parts` are the words of a citation such as "bonus, -a, -um", "fortis, -e" or "felix, -icis". */

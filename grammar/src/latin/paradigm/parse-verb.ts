@@ -22,7 +22,7 @@ const ABBREVIATED_PART = /^-(?=(?:[aei]v|u)it?$|[aei]tu[ms])/;
  */
 export function parseVerb([lemma = "", ...parts]: string[]): Inflection | undefined {
   const isDeponent = lemma.endsWith("or");
-  const infinitive = parts.findLast((part) => (isDeponent ? /i$/ : /(re|sse)$/).test(part));
+  const infinitive = parts.findLast((part) => (isDeponent ? /i$/ : /(re|sse|fieri)$/).test(part));
   if (infinitive === undefined) return undefined;
   if (infinitive.endsWith("isse")) {
     return { pattern: "perfect-only", stems: { perfect: lemma.slice(0, -1) }, traits: [] };
@@ -46,6 +46,8 @@ export function parseVerb([lemma = "", ...parts]: string[]): Inflection | undefi
     const forms = principalParts.filter((part) => ending.test(part) && !part.startsWith("-"));
     if (forms.length > 0) stems[key] = forms.map((form) => form.replace(ending, "")).join("/");
   }
+
+  if (pattern === "verb3" && present.endsWith("duc")) stems["imp pres act 2 sg"] = present;
 
   const traits: string[] = [];
   if (isDeponent) traits.push("deponent");

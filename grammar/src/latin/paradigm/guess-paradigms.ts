@@ -1,6 +1,4 @@
 import type { PartOfSpeech } from "../../codes";
-import type { Inflection } from "../../types";
-import { parseParadigm, splitParadigm } from "./parse-paradigm";
 
 /** The ending of a lemma, and the rest of each regular citation that such a lemma can have. */
 type Completions = [RegExp, ...string[]][];
@@ -11,12 +9,12 @@ const THIRD_DECLENSION: Completions = [
   [/en$/, "-inis", "-enis"],
   [/[lr]$/, "-is"],
   [/ter$/, "-tris"],
-  [/ma$/, "-atis, n"],
+  [/ma$/, "-atis, n."],
   [/as$/, "-atis", "-adis", "-antis"],
   [/es$/, "-is", "-itis", "-etis"],
   [/is$/, "-is", "-idis", "-inis"],
   [/os$/, "-oris", "-otis"],
-  [/us$/, "-utis", "-untis", "-oris, n", "-eris, n"],
+  [/us$/, "-utis", "-untis", "-oris, n.", "-eris, n."],
   [/[bpy]s$/, "-is"],
 ];
 
@@ -33,13 +31,13 @@ const DENTAL_AND_VELAR_STEMS: Completions = [
 ];
 
 const NOUNS: Completions = [
-  [/a$/, "-ae", "-orum, n"],
+  [/a$/, "-ae", "-orum, n."],
   [/ae$/, "-arum"],
-  [/e$/, "-es", "-is, n"],
+  [/e$/, "-es", "-is, n."],
   [/[ae]s$/, "-ae"],
   [/[ou]s$/, "-i"],
   [/^[a-z].*us$/, "-us"],
-  [/(um|on)$/, "-i, n"],
+  [/(um|on)$/, "-i, n."],
   [/i$/, "-orum"],
   [/r$/, "-i"],
   [/der$/, "-dri"],
@@ -47,7 +45,7 @@ const NOUNS: Completions = [
   [/cer$/, "-cri"],
   [/es$/, "-um", "-ium"],
   [/ies$/, "-ei"],
-  [/ia$/, "-ium, n"],
+  [/ia$/, "-ium, n."],
   ...THIRD_DECLENSION,
   ...DENTAL_AND_VELAR_STEMS,
 ];
@@ -78,10 +76,9 @@ const COMPLETIONS: Partial<Record<PartOfSpeech, Completions>> = {
   verb: VERBS,
 };
 
-/** Every regular way to inflect `lemma`, for a word with neither a lexicon entry nor a paradigm. */
-export function guessInflections(pos: PartOfSpeech, lemma: string): Inflection[] {
-  const [plainLemma = ""] = splitParadigm(lemma);
+/** Every regular citation of `lemma`, for a word with neither a lexicon entry nor a paradigm. */
+export function guessParadigms(pos: PartOfSpeech, lemma: string): string[] {
   return (COMPLETIONS[pos] ?? [])
-    .flatMap(([ending, ...completions]) => (ending.test(plainLemma) ? completions : []))
-    .flatMap((completion) => parseParadigm(pos, [plainLemma, ...splitParadigm(completion)]) ?? []);
+    .flatMap(([ending, ...completions]) => (ending.test(lemma) ? completions : []))
+    .map((completion) => `${lemma}, ${completion}`);
 }
