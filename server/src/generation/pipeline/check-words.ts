@@ -1,0 +1,9 @@
+import type { Language } from "@chiosa/grammar";
+import { checkSentence } from "@chiosa/grammar/analysis";
+import { getElement } from "./get-element";
+import type { CheckedWord, ClaimedWord } from "./types";
+
+export function checkWords(language: Language, claims: ClaimedWord[]): CheckedWord[] {
+  const checks = checkSentence(language, claims);
+  return claims.map((claim, index) => ({ claim, check: getElement(checks, index) }));
+}
