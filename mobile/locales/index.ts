@@ -1,5 +1,6 @@
 // Each export is one i18next namespace.
 export { default as common } from "./it/common.json";
+export { default as capture } from "./it/capture.json";
 export { default as library } from "./it/library.json";
 export { default as signIn } from "./it/sign-in.json";
 export { default as account } from "./it/account.json";

@@ -5,9 +5,12 @@ import { useTheme } from "@/lib/contexts/theme-context";
 const GLYPHS = {
   account: "account-circle-outline",
   add: "plus",
+  addPhoto: "camera-plus-outline",
   back: "arrow-left",
   camera: "camera-outline",
   check: "check",
+  checkboxOff: "checkbox-blank-outline",
+  checkboxOn: "checkbox-marked",
   close: "close",
   collapse: "chevron-up",
   confirmed: "check-decagram-outline",

@@ -1,0 +1,133 @@
+import { LANGUAGES } from "@chiosa/grammar";
+import { useState, type ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Button } from "@/lib/components/button";
+import { FormTextField } from "@/lib/components/form-text-field";
+import { Notice } from "@/lib/components/notice";
+import { ScreenScroll } from "@/lib/components/screen";
+import { SegmentedControl } from "@/lib/components/segmented-control";
+import { TextField } from "@/lib/components/text-field";
+import { useTheme } from "@/lib/contexts/theme-context";
+import { SPACING } from "@/lib/theme/theme";
+import { ANCIENT_INPUT_PROPS } from "./ancient-input-props";
+import { GreekKeys } from "./greek-keys";
+import { SourceProblemNotice } from "./source-problem-notice";
+import { useCaretEditing } from "./use-caret-editing";
+import { useIsKeyboardVisible } from "./use-is-keyboard-visible";
+import type { SourceForm } from "./use-source-form";
+
+const MIN_TEXT_HEIGHT = 184;
+
+type Props = {
+  form: SourceForm;
+  aboveText?: ReactNode;
+  belowText?: ReactNode;
+  belowDetails?: ReactNode;
+  /** Docked under the form while the keyboard is closed. */
+  actions: ReactNode;
+};
+
+/** The fields of a passage's source, shared by Capture and the edit screen. */
+export function SourceEditor({
+  form,
+  aboveText,
+  belowText,
+  belowDetails,
+  actions,
+}: Props): ReactNode {
+  const { t } = useTranslation(["capture", "common"]);
+  const { colors } = useTheme();
+  const { control, values, lastPaste } = form;
+  const {
+    field: { ref: registerInput },
+    fieldState,
+  } = useController({ control, name: "sourceText" });
+  const [textHeight, setTextHeight] = useState(0);
+  const [isTextLastFocused, setIsTextLastFocused] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { selectionProps, applyEdit } = useCaretEditing(values.sourceText, form.setText, () =>
+    form.setFocus("sourceText"),
+  );
+
+  return (
+    <>
+      <ScreenScroll>
+        {aboveText}
+        {lastPaste && lastPaste.omittedLines.length > 0 && (
+          <Notice message={t("editor.omittedLines", { count: lastPaste.omittedLines.length })}>
+            <Button
+              variant="secondary"
+              label={t("editor.restorePaste")}
+              onPress={() => form.setText(lastPaste.uncleanedText)}
+            />
+          </Notice>
+        )}
+        <SegmentedControl
+          label={t("editor.language")}
+          options={LANGUAGES.map((value) => ({ value, label: t(`common:language.${value}`) }))}
+          value={values.language}
+          onChange={form.setLanguage}
+        />
+        <TextField
+          {...ANCIENT_INPUT_PROPS}
+          {...selectionProps}
+          ref={registerInput}
+          multiline
+          scrollEnabled={false}
+          autoFocus={values.sourceText === ""}
+          label={t("editor.text")}
+          placeholder={t("editor.placeholder")}
+          value={values.sourceText}
+          errorMessage={fieldState.error?.message}
+          onChangeText={form.enterText}
+          onFocus={() => setIsTextLastFocused(true)}
+          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+          style={{ minHeight: Math.max(MIN_TEXT_HEIGHT, textHeight) }}
+        />
+        {belowText}
+        <FormTextField
+          control={control}
+          name="title"
+          label={t("editor.title")}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onFocus={() => setIsTextLastFocused(false)}
+          onSubmitEditing={() => form.setFocus("author")}
+        />
+        <FormTextField
+          control={control}
+          name="author"
+          label={t("editor.author")}
+          autoCapitalize="words"
+          returnKeyType="done"
+          onFocus={() => setIsTextLastFocused(false)}
+        />
+        {belowDetails}
+      </ScreenScroll>
+      <View style={[styles.dock, { borderColor: colors.hairline }]}>
+        {isKeyboardVisible && (
+          <Button
+            variant="text"
+            label={t("editor.done")}
+            onPress={() => Keyboard.dismiss()}
+            style={styles.doneButton}
+          />
+        )}
+        {isTextLastFocused && values.language === "grc" && <GreekKeys onEdit={applyEdit} />}
+        <View style={[styles.actions, isKeyboardVisible && styles.hidden]}>
+          <SourceProblemNotice form={form} />
+          {actions}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { padding: SPACING.xs, borderTopWidth: StyleSheet.hairlineWidth },
+  doneButton: { alignSelf: "flex-end" },
+  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  hidden: { display: "none" },
+});

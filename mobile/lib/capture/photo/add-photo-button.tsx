@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { Button } from "@/lib/components/button";
+import { OptionSheet } from "@/lib/components/option-sheet";
+import type { PhotoSource } from "@/lib/services/services";
+
+export function AddPhotoButton({ onPick }: { onPick: (source: PhotoSource) => void }): ReactNode {
+  const { t } = useTranslation("capture");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <Button variant="secondary" icon="addPhoto" label={t("photo.add")} onPress={openSheet} />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t("photo.addTitle")}
+          options={[
+            { icon: "camera", label: t("start.camera"), onPress: () => onPick("camera") },
+            { icon: "gallery", label: t("photo.addFromGallery"), onPress: () => onPick("gallery") },
+          ]}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

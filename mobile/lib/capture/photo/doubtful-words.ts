@@ -1,0 +1,43 @@
+import type { RecognizedWord } from "@chiosa/contract";
+import type { TextSpan } from "@chiosa/grammar";
+import { joinRecognizedWords, type CapturedPage, type Transcript } from "./captured-page";
+import { locateWords } from "./locate-words";
+
+export type DoubtfulWord = {
+  span: TextSpan;
+  /** Where the word is printed: twice when it is hyphenated. */
+  pieces: { page: CapturedPage; word: RecognizedWord }[];
+};
+
+/** The words that the reader was unsure of and that the student has neither changed nor confirmed. */
+export function findDoubtfulWords({ pages, text }: Transcript): DoubtfulWord[] {
+  const lines = pages.flatMap((page) =>
+    page.lines.filter((line) => line.isTaken).map(({ words }) => ({ page, words })),
+  );
+  const remainingPieces = lines.flatMap(({ page, words }) => words.map((word) => ({ page, word })));
+  if (!remainingPieces.some(({ word }) => word.isDoubtful)) return [];
+
+  return locateWords(lines.map(joinRecognizedWords), text).flatMap((locatedWord) => {
+    const { span, fragments } = locatedWord;
+    const pieces = remainingPieces.splice(0, fragments.length);
+    const isUnchanged = span.text === locatedWord.text;
+    return isUnchanged && pieces.some(({ word }) => word.isDoubtful) ? [{ span, pieces }] : [];
+  });
+}
+
+/** Replaces `doubtfulWord` with `spelling`, which may equal it, and clears the doubt. */
+export function resolveDoubtfulWord(
+  { pages, text }: Transcript,
+  { span, pieces }: DoubtfulWord,
+  spelling: string,
+): Transcript {
+  const clearDoubt = (word: RecognizedWord): RecognizedWord =>
+    pieces.some((piece) => piece.word === word) ? { ...word, isDoubtful: false } : word;
+  return {
+    text: text.slice(0, span.start) + spelling + text.slice(span.end),
+    pages: pages.map((page) => ({
+      ...page,
+      lines: page.lines.map((line) => ({ ...line, words: line.words.map(clearDoubt) })),
+    })),
+  };
+}
