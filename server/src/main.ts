@@ -1,0 +1,25 @@
+// The production entry point.
+import closeWithGrace from "close-with-grace";
+import { modelSettingsSchema } from "./model/model-settings";
+import { createVendorModel } from "./model/vendor-model";
+import { createServer } from "./server";
+import { exitWithStartupError, parseSettings, serverSettingsSchema } from "./settings";
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function startServer(): Promise<void> {
+  const settings = parseSettings(serverSettingsSchema.and(modelSettingsSchema), process.env);
+  const { app } = await createServer({
+    settings,
+    model: createVendorModel(settings),
+    maxModelConcurrency: settings.MODEL_MAX_CONCURRENCY,
+    receiptVerifier: null,
+  });
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err }) => {
+    if (err) app.log.error({ err }, "Uncaught error");
+    await app.close();
+  });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+}
+
+await startServer().catch(exitWithStartupError);
