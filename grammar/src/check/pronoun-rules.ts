@@ -11,7 +11,11 @@ const MAX_CLAUSE_DEPTH = 4;
 function findClauseVerb(claims: WordClaim[], index: number): IndexedClaim | undefined {
   let head = findHead(claims, index);
   for (let depth = 0; head && depth < MAX_CLAUSE_DEPTH; depth += 1) {
-    if (isFiniteVerb(head.claim) || (head.claim.function === "predicato" && head.claim.case === "nom")) return head;
+    if (
+      isFiniteVerb(head.claim) ||
+      (head.claim.function === "predicato" && head.claim.case === "nom")
+    )
+      return head;
     head = findHead(claims, head.index);
   }
   return undefined;

@@ -36,7 +36,10 @@ function createClaimedLexeme({ lemma, pos }: WordClaim, paradigm = lemma): Lexem
 }
 
 function matchParadigms(claim: WordClaim, paradigms: string[]): Match[] {
-  const entries = paradigms.map((paradigm) => ({ lexeme: createClaimedLexeme(claim, paradigm), rank: 0 }));
+  const entries = paradigms.map((paradigm) => ({
+    lexeme: createClaimedLexeme(claim, paradigm),
+    rank: 0,
+  }));
   return createFormIndex(entries.filter(({ lexeme }) => lexeme.inflection))(claim.surface);
 }
 
@@ -67,16 +70,25 @@ function judgeMatches(claim: WordClaim, matches: Match[]): FormCheck | undefined
   const { lexeme } = entry;
   const ending = fitting.find((match) => match.entry === entry)?.ending;
   return ending
-    ? { verdict: "confirmed", lemmaReadings, lexeme: extendTable(lexeme, ending), ...locateEnding(claim.surface, ending) }
+    ? {
+        verdict: "confirmed",
+        lemmaReadings,
+        lexeme: extendTable(lexeme, ending),
+        ...locateEnding(claim.surface, ending),
+      }
     : { verdict: "contradicted", rule: "form", lemmaReadings, lexeme };
 }
 
 function checkByLemmaAlone(claim: WordClaim): FormCheck | undefined {
   const genderLabel = claim.pos === "noun" && claim.gender ? `, ${claim.gender}.` : "";
-  const paradigms = guessParadigms(claim.pos, claim.lemma).map((paradigm) => paradigm.endsWith("n.") ? paradigm : paradigm + genderLabel);
+  const paradigms = guessParadigms(claim.pos, claim.lemma).map((paradigm) =>
+    paradigm.endsWith("n.") ? paradigm : paradigm + genderLabel,
+  );
   const check = judgeMatches(claim, matchParadigms(claim, paradigms));
   // One form fixes a whole table only in the first two declensions.
-  const isTableCertain = check?.verdict === "confirmed" && /^(noun[12]|adj1)/.test(check.lexeme.inflection?.pattern ?? "");
+  const isTableCertain =
+    check?.verdict === "confirmed" &&
+    /^(noun[12]|adj1)/.test(check.lexeme.inflection?.pattern ?? "");
   return check && !isTableCertain ? { ...check, lexeme: createClaimedLexeme(claim) } : check;
 }
 
@@ -88,13 +100,18 @@ export function checkLatinForm(claim: WordClaim): FormCheck {
 
   const knownLexeme = lexiconCheck?.lexeme ?? selectEntry(claim, entries)?.lexeme;
   const lexeme = knownLexeme ?? createClaimedLexeme(claim, claim.paradigm || claim.lemma);
-  const isUnlistedName = startsWithCapital(claim.lemma) && !(knownLexeme?.pos === claim.pos && startsWithCapital(knownLexeme.lemma));
+  const isUnlistedName =
+    startsWithCapital(claim.lemma) &&
+    !(knownLexeme?.pos === claim.pos && startsWithCapital(knownLexeme.lemma));
   // An invented lemma (tulo for tulit) must not pass because it would inflect regularly.
   if (!isUnlistedName && isCommonForm(claim.surface)) {
     return lexiconCheck ?? { verdict: "contradicted", rule: "lemma", lemmaReadings: [], lexeme };
   }
 
-  const paradigmCheck = judgeMatches(claim, matchParadigms(claim, claim.paradigm ? [claim.paradigm] : []));
+  const paradigmCheck = judgeMatches(
+    claim,
+    matchParadigms(claim, claim.paradigm ? [claim.paradigm] : []),
+  );
   if (paradigmCheck) return paradigmCheck;
   if (lexiconCheck?.lexeme.pos === claim.pos && !isUnlistedName) return lexiconCheck;
   return checkByLemmaAlone(claim) ?? { verdict: "unchecked", lemmaReadings: [], lexeme };

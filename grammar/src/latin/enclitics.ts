@@ -7,7 +7,11 @@ const ENCLITIC = /^(.+?)(q[uv][eĕ]|n[eĕ]|[uv][eĕ]|cum)$/is;
 
 /** The ablative of a name outside the lexicon: Solone is not solo + ne, but Egone is ego + ne. */
 function isLikelyName(word: string, host: string): boolean {
-  return startsWithCapital(word) && /[io]ne$/.test(word) && findMatches(host)[0]?.entry.lexeme.pos !== "pron";
+  return (
+    startsWithCapital(word) &&
+    /[io]ne$/.test(word) &&
+    findMatches(host)[0]?.entry.lexeme.pos !== "pron"
+  );
 }
 
 function endsInEnclitic(word: string, host: string): boolean {

@@ -9,6 +9,10 @@ import { createSpellingKey } from "./lexicon/spelling";
 import { parseParadigm, splitParadigm } from "./paradigm/parse-paradigm";
 import { findMatches, isRareEntry } from "./readings";
 
+const MIN_BASE_LENGTH = 3;
+const MIN_BYFORM_LENGTH = 5;
+const MAX_COMMON_LEMMA_RANK = 2;
+
 /** A form that some dictionary uses as the headword: copiae, paratus, maior, nos, se, constat. */
 function isHeadword({ entry, ending }: Match): boolean {
   const { features } = ending;
@@ -31,7 +35,9 @@ export function findLemmaEntries({ lemma, pos }: WordClaim): Entry[] {
     (match) => isHeadword(match) || createSpellingKey(match.entry.lexeme.lemma) === key,
   );
   const entries = [...new Set(matches.map((match) => match.entry))];
-  return isName ? entries.filter(({ lexeme }) => lexeme.pos === "noun" || startsWithCapital(lexeme.lemma)) : entries;
+  return isName
+    ? entries.filter(({ lexeme }) => lexeme.pos === "noun" || startsWithCapital(lexeme.lemma))
+    : entries;
 }
 
 function countSharedParts(first: Inflection | undefined, second: Inflection | undefined): number {
@@ -56,9 +62,47 @@ export function selectEntry(claim: WordClaim, entries: Entry[]): Entry | undefin
   return entries[scores.indexOf(Math.max(...scores))];
 }
 
-/** The matches of the claim's surface among `entries`. */
+/** Compared by value, since a Roman numeral gets a new entry at each look-up. */
+function isSameWord({ lexeme: first }: Entry, { lexeme: second }: Entry): boolean {
+  return first.paradigm === second.paradigm && first.pos === second.pos;
+}
+
+function countCommonPrefix(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) length += 1;
+  return length;
+}
+
+function differByOneLetter(first: string, second: string): boolean {
+  const index = countCommonPrefix(first, second);
+  const [firstRest, secondRest] = [first.slice(index + 1), second.slice(index + 1)];
+  return (
+    firstRest === secondRest ||
+    firstRest === second.slice(index) ||
+    secondRest === first.slice(index)
+  );
+}
+
+/** Dictionaries file an adverb under its base (namque under nam) and vary in spelling (dilectus). */
+function isByform(claim: WordClaim, entries: Entry[], { lexeme }: Entry): boolean {
+  const [claimedKey, key] = [createSpellingKey(claim.lemma), createSpellingKey(lexeme.lemma)];
+  if (!lexeme.inflection || lexeme.pos === "adv")
+    return countCommonPrefix(claimedKey, key) >= MIN_BASE_LENGTH;
+  const isCommonLemma = entries.some(({ rank }) => rank <= MAX_COMMON_LEMMA_RANK);
+  return (
+    !isCommonLemma &&
+    lexeme.pos === claim.pos &&
+    key.length >= MIN_BYFORM_LENGTH &&
+    differByOneLetter(claimedKey, key)
+  );
+}
+
+/** The matches of the claim's surface among `entries`, or else as a byform of the claimed lemma. */
 export function findEntryMatches(claim: WordClaim, entries: Entry[]): Match[] {
-  return findMatches(claim.surface).filter((match) => entries.includes(match.entry));
+  const matches = findMatches(claim.surface);
+  const exact = matches.filter((match) => entries.some((entry) => isSameWord(entry, match.entry)));
+  if (exact.length > 0 || startsWithCapital(claim.lemma)) return exact;
+  return matches.filter((match) => isByform(claim, entries, match.entry));
 }
 
 export function findLatinLexeme(claim: WordClaim): Lexeme | undefined {

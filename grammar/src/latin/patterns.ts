@@ -28,7 +28,12 @@ function defineSecondDeclension(stem: EndingTable): Pattern {
 function defineThirdDeclension(nominative: EndingTable, stem: EndingTable): Pattern {
   return {
     description: "III declinazione",
-    tables: { nominative, stem, greek: nouns.THIRD_GREEK_VARIANTS, "greek-es": nouns.THIRD_GREEK_ES_VARIANTS },
+    tables: {
+      nominative,
+      stem,
+      greek: nouns.THIRD_GREEK_VARIANTS,
+      "greek-es": nouns.THIRD_GREEK_ES_VARIANTS,
+    },
   };
 }
 
@@ -52,7 +57,10 @@ function defineAdjectiveInEr(description: string, ...positive: EndingTable[]): P
     deriveTable("", adjectives.MASCULINE_NOMINATIVE, "pos"),
     adjectives.ER_SUPERLATIVE,
   );
-  const stem = joinTables(deriveTable("", joinTables(...positive), "pos"), adjectives.REGULAR_COMPARATIVE);
+  const stem = joinTables(
+    deriveTable("", joinTables(...positive), "pos"),
+    adjectives.REGULAR_COMPARATIVE,
+  );
   return { description, tables: { nominative, stem, ...IRREGULAR_DEGREES } };
 }
 
@@ -95,10 +103,26 @@ export const PATTERNS: Record<string, Pattern> = {
   respublica: { description: "nome composto", tables: { stem: nouns.RESPUBLICA } },
 
   adj1: defineAdjective("I classe", adjectives.FIRST_CLASS, adjectives.FIRST_CLASS_ADVERB),
-  "adj1-er": defineAdjectiveInEr("I classe", adjectives.FIRST_CLASS_OBLIQUE, adjectives.FIRST_CLASS_ADVERB),
-  "adj2-three": defineAdjectiveInEr("II classe a tre uscite", adjectives.THREE_ENDINGS, adjectives.SECOND_CLASS_ADVERB),
-  "adj2-two": defineAdjective("II classe a due uscite", adjectives.TWO_ENDINGS, adjectives.SECOND_CLASS_ADVERB),
-  "adj2-one": defineAdjective("II classe a una uscita", adjectives.ONE_ENDING, adjectives.SECOND_CLASS_ADVERB),
+  "adj1-er": defineAdjectiveInEr(
+    "I classe",
+    adjectives.FIRST_CLASS_OBLIQUE,
+    adjectives.FIRST_CLASS_ADVERB,
+  ),
+  "adj2-three": defineAdjectiveInEr(
+    "II classe a tre uscite",
+    adjectives.THREE_ENDINGS,
+    adjectives.SECOND_CLASS_ADVERB,
+  ),
+  "adj2-two": defineAdjective(
+    "II classe a due uscite",
+    adjectives.TWO_ENDINGS,
+    adjectives.SECOND_CLASS_ADVERB,
+  ),
+  "adj2-one": defineAdjective(
+    "II classe a una uscita",
+    adjectives.ONE_ENDING,
+    adjectives.SECOND_CLASS_ADVERB,
+  ),
   "adj2-consonant": defineAdjective("II classe a una uscita", adjectives.CONSONANT_STEM),
   comparative: { description: "comparativo senza grado positivo", tables: IRREGULAR_DEGREES },
   multus: {

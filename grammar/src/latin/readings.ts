@@ -32,6 +32,10 @@ const FEATURE_PENALTIES: Partial<Record<FeatureValue, number>> = {
 
 const findLexiconMatches = createFormIndex(LEXICON);
 
+/** Checking one word looks its form and its lemma up several times. */
+const matchCache = new Map<string, Match[]>();
+const MAX_CACHED_FORMS = 2000;
+
 /** Roman numerals and abbreviated praenomina, which show no case. */
 function findAbbreviationMatches(surface: string): Match[] {
   const letters = surface.replace(/\.$/, "");
@@ -70,11 +74,17 @@ function getPenalty(surface: string, match: Match): number {
 }
 
 /** Every match of `surface` in the lexicon, likeliest first. */
-export function findMatches(surface: string): Match[] {
-  return [...findAbbreviationMatches(surface), ...findLexiconMatches(surface)]
-    .map((match) => ({ match, penalty: getPenalty(surface, match) }))
-    .sort((first, second) => first.penalty - second.penalty)
-    .map(({ match }) => match);
+export function findMatches(surface: string): readonly Match[] {
+  let matches = matchCache.get(surface);
+  if (!matches) {
+    matches = [...findAbbreviationMatches(surface), ...findLexiconMatches(surface)]
+      .map((match) => ({ match, penalty: getPenalty(surface, match) }))
+      .sort((first, second) => first.penalty - second.penalty)
+      .map(({ match }) => match);
+    if (matchCache.size >= MAX_CACHED_FORMS) matchCache.clear();
+    matchCache.set(surface, matches);
+  }
+  return matches;
 }
 
 export function isRareEntry(surface: string, match: Match): boolean {

@@ -1,5 +1,6 @@
 import {
- defineCell, defineTable,
+  defineCell,
+  defineTable,
   deriveTable,
   joinTables,
   markRare,
@@ -99,10 +100,17 @@ export const FIRST_CLASS_ADVERB = defineCell("", "(e) (iter)");
 export const SECOND_CLASS_ADVERB = defineCell("", "(iter) (ter) (er)");
 
 /** Follows alti-, mai-, min-. */
-export const COMPARATIVE = joinTables(COMPARATIVE_NOMINATIVE, deriveTable("or", CONSONANT_STEM, "comp"), defineCell("comp", "(us)"));
+export const COMPARATIVE = joinTables(
+  COMPARATIVE_NOMINATIVE,
+  deriveTable("or", CONSONANT_STEM, "comp"),
+  defineCell("comp", "(us)"),
+);
 
 /** Follows altissim-, optim-. */
-export const SUPERLATIVE = joinTables(deriveTable("", FIRST_CLASS, "sup"), defineCell("sup", "(e)"));
+export const SUPERLATIVE = joinTables(
+  deriveTable("", FIRST_CLASS, "sup"),
+  defineCell("sup", "(e)"),
+);
 
 export const REGULAR_COMPARATIVE = deriveTable("i", COMPARATIVE);
 

@@ -53,6 +53,8 @@ febris, febris, f. | acc sg=febrim febrem; abl sg=febri febre
 securis, securis, f. | acc sg=securim securem; abl sg=securi (secure)
 navis, navis, f. | abl sg=nave navi
 ignis, ignis, m. | abl sg=igne igni
+nox, noctis, f. | abl sg=nocte (noctu)
+spons, spontis, f. | pattern=defective; f; gen sg=spontis; abl sg=sponte
 os, oris, n.
 os, ossis, n. | gen pl=ossium
 cor, cordis, n. | gen pl=cordium
@@ -117,6 +119,7 @@ citerior, citerius | superlative=citim
 interior, interius | superlative=intim
 deterior, deterius | superlative=deterrim
 potior, potius | superlative=potissim
+nequam, indecl. | pattern=comparative; comparative=nequi; superlative=nequissim; pos sg=nequam; pos pl=nequam
 ocior, ocius | superlative=ocissim
 vetus, veteris | pattern=adj2-consonant; nominative=vetus; stem=veter; comparative=vetusti/veteri; superlative=veterrim
 dives, divitis | pattern=adj2-consonant; nominative=dives; stem=divit; comparative=diviti/diti; superlative=divitissim/ditissim

@@ -4,7 +4,7 @@ import { parseEntries } from "./entry";
 const SUM = `sum, es, fui, esse | future=fut`;
 
 const ANOMALOUS = `
-possum, potes, potui, posse | pattern=possum; present=; perfect=potu
+possum, potes, potui, posse | pattern=possum; present=; perfect=potu; participle=pot
 prosum, prodes, profui, prodesse | future=profut; pattern=prosum
 absum, abes, afui, abesse | perfect=afu/abfu; future=afut; participle=abs
 adsum, ades, adfui, adesse | future=adfut
@@ -54,7 +54,7 @@ orior, -ĕris, ortus sum, oriri | future=orit; ind pres pass 2 sg=oreris; ind pr
 fruor, -ĕris, fruitus sum, frui | supine=fruit/fruct
 nitor, -ĕris, nisus (nixus) sum, niti
 potior, -iris, potitus sum, potiri
-tueor, -ēris, tuitus sum, tuēri
+tueor, -ēris, tuitus sum, tuēri | supine=tuit/tut
 revertor, -ĕris, reversus sum, reverti
 audeo, -es, ausus sum, -ēre · gaudeo, -es, gavisus sum, -ēre · soleo, -es, solitus sum, -ēre
 `;

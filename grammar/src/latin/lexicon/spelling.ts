@@ -19,9 +19,13 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/uo(?=r[st]|st[er])/, "ue"],
   [/^lub(?=[eiu])/, "lib"],
   [/uo(?=m$|nt$|ntur$)/, "uu"],
-  [/(iss|err|ess|max|opt|prox|min|plur|ult|int|inf|aest|exist|finit|marit|legit|lacr)um(?=[aeiou])/, "$1im"],
+  [
+    /(iss|err|ess|max|opt|prox|min|plur|ult|int|inf|aest|exist|finit|marit|legit|lacr)um(?=[aeiou])/,
+    "$1im",
+  ],
   [/^(peri|uin|sae|ora|po|guberna|specta)cl/, "$1cul"],
   [/^(cott|quot)idi/, "cotidi"],
+  [/^(at|per|re|)tempt/, "$1tent"],
   [/^causs/, "caus"],
   [/(cu|nu|^u|ta|qua)nqu/, "$1mqu"],
 ];
