@@ -9,8 +9,8 @@ import { readWhitakerRecords, type WhitakerRecord } from "./whitaker-records";
 type Variants = [WhitakerRecord, ...WhitakerRecord[]];
 
 const OUTPUT_URL = new URL("../data/latin-lexicon.json", import.meta.url);
-const POST_ANTIQUE_AGES = /[FGH]/;
-const NON_CLASSICAL_AGES = /[ADE]/;
+const MODERN_AGES = /[GH]/;
+const NON_CLASSICAL_AGES = /[ADEF]/;
 const GREEK_NOUN_CLASSES = /^[12]\.[678]$/;
 const RARE_RANK = 4;
 const MAX_RANK = 5;
@@ -23,9 +23,10 @@ function getRank({ pos, inflectionClass, age, frequency }: WhitakerRecord): numb
   return Math.min(Math.max(frequency, isRare ? RARE_RANK : 1), MAX_RANK);
 }
 
-/** Italian dictionaries assimilate prefixes (affero) but keep the s after ex (exspecto). */
+/** Italian dictionaries cite affero, exspecto and occurri, not adfero, expecto and occucurri. */
 function countUnusualSpellings({ stems }: WhitakerRecord): number {
   if (stems[0].startsWith("exs")) return -1;
+  if (/.cucurr/.test(stems[2])) return stems.length;
   return stems.filter((stem) => createSpellingKey(stem) !== createLookupKey("la", stem)).length;
 }
 
@@ -89,7 +90,7 @@ const records = readWhitakerRecords(inputPath)
   // A gloss that starts with "|" continues the previous record.
   .filter(
     ({ age, gloss, stems }) =>
-      !POST_ANTIQUE_AGES.test(age) && !gloss.startsWith("|") && /^[a-z]+$/i.test(stems.join("")),
+      !MODERN_AGES.test(age) && !gloss.startsWith("|") && /^[a-z]+$/i.test(stems.join("")),
   )
   .sort(
     (first, second) =>

@@ -28,6 +28,7 @@ const OFFSETS = {
   nounKind: 85,
   age: 92,
   frequency: 95,
+  source: 96,
   gloss: 97,
   glossEnd: 177,
 };
@@ -43,6 +44,14 @@ const SUBTYPES: Record<string, string[]> = {
   ),
 };
 const NAME_KINDS = [5, 8, 9];
+const DEFAULT_FREQUENCY = 4;
+
+/** A record with no source and the default frequency was never rated, and may be common: hostis. */
+function readFrequency(bytes: Buffer): number {
+  const frequency = bytes.readUInt8(OFFSETS.frequency);
+  const isUnrated = frequency === DEFAULT_FREQUENCY && bytes.readUInt8(OFFSETS.source) === 0;
+  return isUnrated ? frequency - 1 : frequency;
+}
 
 function parseRecord(bytes: Buffer): WhitakerRecord {
   const readStem = (index: number): string =>
@@ -64,7 +73,7 @@ function parseRecord(bytes: Buffer): WhitakerRecord {
     isPlaceOrPersonalName: NAME_KINDS.includes(bytes.readUInt8(OFFSETS.nounKind)),
     isPluralOnly: pos === "noun" && /^[^;]*\(pl\.?\)/.test(gloss),
     age: "XABCDEFGH".charAt(bytes.readUInt8(OFFSETS.age)),
-    frequency: bytes.readUInt8(OFFSETS.frequency),
+    frequency: readFrequency(bytes),
     gloss,
   };
 }

@@ -2,16 +2,13 @@
 import { areFeaturesCompatible } from "../tags";
 import { startsWithCapital } from "../text/characters";
 import type { Inflection, Lexeme, WordClaim } from "../types";
+import { isByform } from "./byforms";
 import { fitsClaim } from "./claim-fit";
 import type { Match } from "./form-index";
 import type { Entry } from "./lexicon/entry";
 import { createSpellingKey } from "./lexicon/spelling";
 import { parseParadigm, splitParadigm } from "./paradigm/parse-paradigm";
 import { findMatches, isRareEntry } from "./readings";
-
-const MIN_BASE_LENGTH = 3;
-const MIN_BYFORM_LENGTH = 5;
-const MAX_COMMON_LEMMA_RANK = 2;
 
 /** A form that some dictionary uses as the headword: copiae, paratus, maior, nos, se, constat. */
 function isHeadword({ entry, ending }: Match): boolean {
@@ -62,46 +59,11 @@ export function selectEntry(claim: WordClaim, entries: Entry[]): Entry | undefin
   return entries[scores.indexOf(Math.max(...scores))];
 }
 
-/** Compared by value, since a Roman numeral gets a new entry at each look-up. */
-function isSameWord({ lexeme: first }: Entry, { lexeme: second }: Entry): boolean {
-  return first.paradigm === second.paradigm && first.pos === second.pos;
-}
-
-function countCommonPrefix(first: string, second: string): number {
-  let length = 0;
-  while (length < first.length && first[length] === second[length]) length += 1;
-  return length;
-}
-
-function differByOneLetter(first: string, second: string): boolean {
-  const index = countCommonPrefix(first, second);
-  const [firstRest, secondRest] = [first.slice(index + 1), second.slice(index + 1)];
-  return (
-    firstRest === secondRest ||
-    firstRest === second.slice(index) ||
-    secondRest === first.slice(index)
-  );
-}
-
-/** Dictionaries file an adverb under its base (namque under nam) and vary in spelling (dilectus). */
-function isByform(claim: WordClaim, entries: Entry[], { lexeme }: Entry): boolean {
-  const [claimedKey, key] = [createSpellingKey(claim.lemma), createSpellingKey(lexeme.lemma)];
-  if (!lexeme.inflection || lexeme.pos === "adv")
-    return countCommonPrefix(claimedKey, key) >= MIN_BASE_LENGTH;
-  const isCommonLemma = entries.some(({ rank }) => rank <= MAX_COMMON_LEMMA_RANK);
-  return (
-    !isCommonLemma &&
-    lexeme.pos === claim.pos &&
-    key.length >= MIN_BYFORM_LENGTH &&
-    differByOneLetter(claimedKey, key)
-  );
-}
-
 /** The matches of the claim's surface among `entries`, or else as a byform of the claimed lemma. */
 export function findEntryMatches(claim: WordClaim, entries: Entry[]): Match[] {
   const matches = findMatches(claim.surface);
-  const exact = matches.filter((match) => entries.some((entry) => isSameWord(entry, match.entry)));
-  if (exact.length > 0 || startsWithCapital(claim.lemma)) return exact;
+  const exact = matches.filter((match) => entries.includes(match.entry));
+  if (exact.length > 0) return exact;
   return matches.filter((match) => isByform(claim, entries, match.entry));
 }
 

@@ -1,10 +1,9 @@
 import type { FormReading } from "../check/language-engine";
 import type { FeatureValue } from "../codes";
 import { startsWithCapital } from "../text/characters";
-import { isRomanNumeral } from "../text/latin-abbreviations";
 import { createFormIndex, type Match } from "./form-index";
+import { findAbbreviatedEntries } from "./lexicon/abbreviations";
 import { LEXICON } from "./lexicon/lexicon";
-import { PRAENOMINA } from "./lexicon/proper-names";
 import { listGenders } from "./traits";
 
 /** Entries of this rank or above are not offered as other readings of a form. */
@@ -36,29 +35,11 @@ const findLexiconMatches = createFormIndex(LEXICON);
 const matchCache = new Map<string, Match[]>();
 const MAX_CACHED_FORMS = 2000;
 
-/** Roman numerals and abbreviated praenomina, which show no case. */
-function findAbbreviationMatches(surface: string): Match[] {
-  const letters = surface.replace(/\.$/, "");
-  const praenomen = PRAENOMINA.get(letters);
-  const matches: Match[] = [];
-  const entry =
-    praenomen &&
-    findLexiconMatches(praenomen).find((match) => match.entry.lexeme.lemma === praenomen)?.entry;
-  if (entry)
-    matches.push({
-      entry,
-      ending: { text: "", features: { gender: "m", number: "sg" }, isRare: false },
-    });
-  if (isRomanNumeral(letters)) {
-    matches.push({
-      entry: {
-        lexeme: { lemma: letters, pos: "num", paradigm: letters, paradigmSource: "lexicon" },
-        rank: 1,
-      },
-      ending: { text: "", features: {}, isRare: false },
-    });
-  }
-  return matches;
+function findUnsortedMatches(surface: string): Match[] {
+  const matches = findLexiconMatches(surface);
+  // An abbreviation shows no case, and is the rare reading of a word such as Non or Id.
+  const ending = { text: "", features: {}, isRare: matches.some(({ entry }) => entry.rank <= 1) };
+  return [...matches, ...findAbbreviatedEntries(surface).map((entry) => ({ entry, ending }))];
 }
 
 function getEntryPenalty(surface: string, { entry }: Match): number {
@@ -77,7 +58,7 @@ function getPenalty(surface: string, match: Match): number {
 export function findMatches(surface: string): readonly Match[] {
   let matches = matchCache.get(surface);
   if (!matches) {
-    matches = [...findAbbreviationMatches(surface), ...findLexiconMatches(surface)]
+    matches = findUnsortedMatches(surface)
       .map((match) => ({ match, penalty: getPenalty(surface, match) }))
       .sort((first, second) => first.penalty - second.penalty)
       .map(({ match }) => match);
@@ -105,8 +86,24 @@ export function listMatchReadings({ entry, ending }: Match, isRare = ending.isRa
   return genders.length > 0 ? genders.map((gender) => ({ ...reading, gender })) : [reading];
 }
 
-export function findLatinReadings(surface: string): FormReading[] {
-  return findMatches(surface).flatMap((match) =>
-    listMatchReadings(match, match.ending.isRare || isRareEntry(surface, match)),
+/** The lexicon lists many words twice, as byforms or as nouns: honos beside honor, bona beside bonus. */
+function repeatsMatch(match: Match, likelier: Match): boolean {
+  return (
+    match.entry !== likelier.entry &&
+    match.entry.lexeme.pos !== "verb" &&
+    match.entry.rank > 0 &&
+    match.ending.features.case !== undefined &&
+    match.ending.features.case === likelier.ending.features.case &&
+    match.ending.text === likelier.ending.text
   );
+}
+
+export function findLatinReadings(surface: string): FormReading[] {
+  return findMatches(surface).flatMap((match, index, matches) => {
+    const isRare =
+      match.ending.isRare ||
+      isRareEntry(surface, match) ||
+      matches.slice(0, index).some((likelier) => repeatsMatch(match, likelier));
+    return listMatchReadings(match, isRare);
+  });
 }

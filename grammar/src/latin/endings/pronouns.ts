@@ -114,7 +114,7 @@ export const QUIDAM = replaceCells(
   `,
 );
 
-/** After ali- and ec-. */
+/** After ali-, ec-, num-, si-. */
 export const ALIQUIS = replaceCells(
   QUI,
   `

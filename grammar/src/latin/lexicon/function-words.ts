@@ -22,6 +22,8 @@ utervis, utravis, utrumvis | pattern=pronominal; stem=utr; suffix=vis; nom m sg=
 uterlibet, utralibet, utrumlibet | pattern=pronominal; stem=utr; suffix=libet; nom m sg=uterlibet
 aliquis, aliquid | pattern=aliquis; stem=ali
 ecquis, ecquid | pattern=aliquis; stem=ec
+siquis, siquid | pattern=aliquis; stem=si
+numquis, numquid | pattern=aliquis; stem=num
 quidam, quaedam, quiddam | pattern=quidam; suffix=dam
 quivis, quaevis, quidvis | pattern=quidam; suffix=vis
 quilibet, quaelibet, quidlibet | pattern=quidam; suffix=libet
@@ -92,7 +94,7 @@ const OCCASIONAL_CONJUNCTIONS = `licet · modo · quo · utrum · vero · verum 
 
 const ADVERBS = `
 non · haud (haut) · deinde (dein) · exinde (exin) · proinde (proin) · satis (sat) · nempe · ubinam
-quamobrem · quamdiu · etiamtum · nonnisi · magis · multum, plus, plurimum
+quamobrem · quamdiu · etiamtum · nonnisi · huiusmodi (huiuscemodi) · magis · multum, plus, plurimum
 `;
 
 export const FUNCTION_WORDS = [

@@ -19,7 +19,7 @@ vulgus, -i, n. | singular; nom sg=vulgus; acc sg=vulgus (vulgum); voc sg=vulgus
 pelagus, -i, n. | singular; nom sg=pelagus; acc sg=pelagus; voc sg=pelagus
 virus, -i, n. | pattern=defective; n; nom sg=virus; acc sg=virus
 vesper, vesperi, m. | locative; singular; abl sg=vespere vespero
-vir, viri, m. · puer, pueri, m. · liber, libri, m. · populus, -i, m. · servus, -i, m.
+vir, viri, m. · puer, pueri, m. · liber, libri, m. · populus, -i, m. · pretium, -i, n.
 `;
 
 const THIRD_DECLENSION = `
@@ -55,6 +55,8 @@ navis, navis, f. | abl sg=nave navi
 ignis, ignis, m. | abl sg=igne igni
 nox, noctis, f. | abl sg=nocte (noctu)
 spons, spontis, f. | pattern=defective; f; gen sg=spontis; abl sg=sponte
+frons, frontis, f. · frons, frondis, f. · hostis, hostis, m. e f. · genus, generis, n.
+iecur, iecoris, n. | stem=iecor/iecinor/iocinor
 os, oris, n.
 os, ossis, n. | gen pl=ossium
 cor, cordis, n. | gen pl=cordium
@@ -72,6 +74,8 @@ artus, -us, m. | dat pl=artubus; abl pl=artubus
 lacus, -us, m. | dat pl=lacubus (lacibus); abl pl=lacubus (lacibus)
 tribus, -us, f. | dat pl=tribubus; abl pl=tribubus
 senatus, -us, m. | gen sg=senatus (senati)
+sinus, -us, m. · equitatus, -us, m.
+paterfamilias, patrisfamilias, m. | pattern=noun3; m; nominative=pater; stem=patr; suffix=familias
 res, rei, f. · dies, diei, m. e f.
 spes, spei, f. | singular; nom pl=spes; acc pl=spes; voc pl=spes
 acies, aciei, f. | singular; nom pl=acies; acc pl=acies; voc pl=acies

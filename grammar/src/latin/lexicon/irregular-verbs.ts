@@ -26,7 +26,7 @@ edo, -is, edidi, editum, -ĕre
 do, das, dedi, datum, dare · sto, stas, steti, statum, stare | intransitive
 dico, -is, dixi, dictum, -ĕre | imp pres act 2 sg=dic
 facio, -is, feci, factum, -ĕre | imp pres act 2 sg=fac; suppletive-passive
-scio, -is, scivi, scitum, -ire
+scio, -is, scivi, scitum, -ire | imp pres act 2 sg=scito; imp pres act 2 pl=scitote
 `;
 
 const DEFECTIVE = `
@@ -43,6 +43,7 @@ licet, licuit, -ēre | supine=licit
 libet, libuit, -ēre | supine=libit
 pudet, puduit, -ēre | supine=pudit
 piget, piguit, -ēre | supine=pigit
+pluit, pluit, -ĕre
 taedet, taeduit, -ēre | supine=pertaes
 oportet, oportuit, -ēre · decet, decuit, -ēre · paenitet, paenituit, -ēre
 `;
@@ -50,39 +51,51 @@ oportet, oportuit, -ēre · decet, decuit, -ēre · paenitet, paenituit, -ēre
 const DEPONENT = `
 morior, -ĕris, mortuus sum, mori | future=morit
 nascor, -ĕris, natus sum, nasci | future=nascit
-orior, -ĕris, ortus sum, oriri | future=orit; ind pres pass 2 sg=oreris; ind pres pass 3 sg=oritur
+orior, -ĕris, ortus sum, oriri | future=orit; ind pres pass 2 sg=oreris; subj impf pass 3 sg=oreretur oriretur; subj impf pass 3 pl=orerentur orirentur
 fruor, -ĕris, fruitus sum, frui | supine=fruit/fruct
 nitor, -ĕris, nisus (nixus) sum, niti
+nanciscor, -ĕris, nactus (nanctus) sum, nancisci
 potior, -iris, potitus sum, potiri
 tueor, -ēris, tuitus sum, tuēri | supine=tuit/tut
 revertor, -ĕris, reversus sum, reverti
-audeo, -es, ausus sum, -ēre · gaudeo, -es, gavisus sum, -ēre · soleo, -es, solitus sum, -ēre
+audeo, -es, ausus sum, -ēre | subj perf act 1 sg=(ausim); subj perf act 3 sg=(ausit)
+gaudeo, -es, gavisus sum, -ēre · soleo, -es, solitus sum, -ēre
 `;
 
 const PRINCIPAL_PARTS = `
 accido, -is, accidi, -ĕre | intransitive
-occīdo, -is, occīdi, occīsum, -ĕre
 alo, -is, alui, altum (alitum), -ĕre
-comedo, -is, comedi, comesum, -ĕre | ind pres act 3 sg=comedit (comest); inf pres act=comedere (comesse)
-incumbo, -is, incubui, incubitum, -ĕre | intransitive
 bibo, -is, bibi, -ĕre
 careo, -es, carui, -ēre | future=carit; intransitive
 circumfundo, -is, circumfudi, circumfusum, -ĕre
+comedo, -is, comedi, comesum, -ĕre | ind pres act 3 sg=comedit (comest); inf pres act=comedere (comesse)
 consisto, -is, constiti, -ĕre | intransitive
 consto, -as, constiti, -are | future=constat; intransitive
 depono, -is, deposui, depositum, -ĕre
+desino, -is, desii, desitum, -ĕre
+diligo, -is, dilexi, dilectum, -ĕre
 disco, -is, didici, -ĕre
+dissero, -is, disserui, dissertum, -ĕre
 doleo, -es, dolui, -ēre | future=dolit
+educo, -is, eduxi, eductum, -ĕre
+effero, effers, extuli, elatum, efferre
 fugio, -is, fugi, -ĕre | future=fugit
 iaceo, -es, iacui, -ēre | future=iacit; intransitive
+incumbo, -is, incubui, incubitum, -ĕre | intransitive
+incĭdo, -is, incĭdi, -ĕre | future=incas; intransitive
+irruo, -is, irrui, -ĕre | intransitive
 iuvo, -as, iuvi, iutum, -are | future=iuvat
 lavo, -as, lavi, lautum, -are | supine=laut/lot/lavat; future=lavat
+occīdo, -is, occīdi, occīsum, -ĕre
+ostendo, -is, ostendi, ostentum (ostensum), -ĕre
 parco, -is, peperci, parsum, -ĕre | perfect=peperc/pars; intransitive
 pario, -is, peperi, partum, -ĕre | future=parit
 pertineo, -es, pertinui, -ēre | intransitive
 refero, refers, rettuli, relatum, referre | perfect=rettul/retul
+revello, -is, revelli, revulsum, -ĕre
 ruo, -is, rui, rutum, -ĕre | future=ruit
-ostendo, -is, ostendi, ostentum (ostensum), -ĕre
+salio, -is, salui, saltum, -ire | perfect=salu/saliv; intransitive
+sono, -as, sonui, sonitum, -are | future=sonat
 tendo, -is, tetendi, tentum (tensum), -ĕre
 valeo, -es, valui, -ēre | future=valit; intransitive
 `;
@@ -90,12 +103,15 @@ valeo, -es, valui, -ēre | future=valit; intransitive
 /** The less common of two verbs with one lemma. */
 const HOMOGRAPHS = `
 volo, -as, volavi, volatum, -are | intransitive
+educo, -as, educavi, educatum, -are
+incīdo, -is, incīdi, incīsum, -ĕre
 occĭdo, -is, occĭdi, occāsum, -ĕre | intransitive
 edo, -is, edi, esum, -ĕre | ind pres act 2 sg=edis (es); ind pres act 3 sg=edit (est); inf pres act=edere (esse)
 `;
 
 const RARE_HOMOGRAPHS = `
 dico, -as, dicavi, dicatum, -are · accīdo, -is, accīdi, accīsum, -ĕre
+effero, -as, efferavi, efferatum, -are
 coepio, -is, coepi, coeptum, -ĕre · paeniteo, -es, paenitui, -ēre · pudeo, -es, pudui, -ēre
 `;
 

@@ -1,5 +1,6 @@
 import convertedSections from "../../../data/latin-lexicon.json";
 import type { PartOfSpeech } from "../../codes";
+import { createWordSet } from "../../text/characters";
 import { parseEntry, type Entry } from "./entry";
 import { FUNCTION_WORDS } from "./function-words";
 import { IRREGULAR_NOMINALS } from "./irregular-nominals";
@@ -22,11 +23,20 @@ const REPLACED_WORDS = new Set(
   ),
 );
 
+/** Forms of other words that Whitaker lists as lemmas, and ghost words that he ranks as common. */
+const EXCLUDED_LEMMAS = createWordSet(`
+  maximus minimus pessimus plurimus plus proximus postremus supremus summus infimus imus vires nil
+  Deus prex faux delicia aevus caelus coelus collus frenus vasus vasum caedis aedis assis
+  careor secor voto coco attigo abnueo amploctor ausum`);
+
 const CONVERTED_ENTRIES = convertedSections
   .flatMap(({ pos, rank, lines }) =>
     lines.map((line) => parseEntry(pos as PartOfSpeech, line, rank)),
   )
-  .filter(({ lexeme }) => !REPLACED_WORDS.has(`${lexeme.pos} ${lexeme.lemma}`));
+  .filter(
+    ({ lexeme }) =>
+      !EXCLUDED_LEMMAS.has(lexeme.lemma) && !REPLACED_WORDS.has(`${lexeme.pos} ${lexeme.lemma}`),
+  );
 
 /** A school entry replaces every converted entry with its lemma and part of speech. */
 export const LEXICON: Entry[] = [...SCHOOL_ENTRIES, ...CONVERTED_ENTRIES];

@@ -56,23 +56,3 @@ export const PROPER_NAMES = [
   ...parseNames(PLURAL_NAMES, []),
   ...parseEntries("adj", 1, ADJECTIVES),
 ];
-
-/** The praenomen that each abbreviation stands for, in any case of the singular. */
-export const PRAENOMINA = new Map([
-  ["A", "Aulus"],
-  ["Ap", "Appius"],
-  ["App", "Appius"],
-  ["C", "Gaius"],
-  ["Cn", "Gnaeus"],
-  ["D", "Decimus"],
-  ["L", "Lucius"],
-  ["M", "Marcus"],
-  ["P", "Publius"],
-  ["Q", "Quintus"],
-  ["Ser", "Servius"],
-  ["Sex", "Sextus"],
-  ["Sp", "Spurius"],
-  ["T", "Titus"],
-  ["Ti", "Tiberius"],
-  ["Tib", "Tiberius"],
-]);

@@ -26,6 +26,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/^(peri|uin|sae|ora|po|guberna|specta)cl/, "$1cul"],
   [/^(cott|quot)idi/, "cotidi"],
   [/^(at|per|re|)tempt/, "$1tent"],
+  [/md(?=[ae]m$)/, "nd"],
   [/^causs/, "caus"],
   [/(cu|nu|^u|ta|qua)nqu/, "$1mqu"],
 ];
