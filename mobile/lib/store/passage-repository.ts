@@ -116,7 +116,17 @@ export function createPassageRepository(options: RepositoryOptions): PassageRepo
     store.dispatch(catalogSlice.actions.setCatalog({ entries: nextEntries, feed }));
   }
 
-  function saveChangePage(page: ChangePage): Promise<void> {
+  async function saveChangePage(page: ChangePage): Promise<void> {
+    const { catalog } = store.getState();
+    // A server restored from a backup restarts the feed, and its lower revisions must now win.
+    if (page.revision < catalog.feed.revision) {
+      const resetEntry = (entry: CatalogEntry): CatalogEntry => ({
+        ...entry,
+        revision: 0,
+        storedRevision: 0,
+      });
+      await commitChange({ entries: Object.values(catalog.entries).map(resetEntry) });
+    }
     const entries = page.passages
       .filter(isCurrent)
       .map((summary) => createSummaryEntry(summary, getEntry(summary.id)));

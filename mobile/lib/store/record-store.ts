@@ -51,7 +51,9 @@ export async function openRecordStore(
         const chunkKeys = listChunkKeys(key);
         const values = new Map(await storage.multiGet(chunkKeys));
         const chunks = chunkKeys.map((chunkKey) => values.get(chunkKey) ?? null);
-        return chunks[0] === null ? null : (JSON.parse(chunks.join("")) as Value);
+        if (chunks[0] === null) return null;
+        if (chunks.includes(null)) throw new Error(`Chunk ${chunks.indexOf(null)} is missing`);
+        return JSON.parse(chunks.join("")) as Value;
       } catch (cause) {
         throw new StorageError("unreadable", `Cannot read record "${prefix}${key}"`, { cause });
       }

@@ -39,7 +39,7 @@ export function usePassage(id: string): PassageState {
   });
 
   if (passage) return { passage, status: "available" };
-  if (!isListed && hasSynced) return { passage, status: "missing" };
+  if (isListed ? download.isSuccess : hasSynced) return { passage, status: "missing" };
   if (stored.isPending) return { passage, status: "loading" };
   if (isOnline) return { passage, status: download.isError ? "error" : "loading" };
   return { passage, status: stored.isError ? "error" : "not_downloaded" };

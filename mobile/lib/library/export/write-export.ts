@@ -1,6 +1,7 @@
 // Writes the file that docs/export-format.md describes.
 import { applyCorrections, type Passage, type Sentence } from "@chiosa/contract";
-import { selectEntries } from "../../store/selectors";
+import { selectEntries, selectEntriesById } from "../../store/selectors";
+import { StorageError } from "../../store/storage-error";
 import type { UserSession } from "../../store/user-session";
 import { getTypedText } from "../../sync/mutation";
 
@@ -55,8 +56,9 @@ export async function writeExport(
   let separator = "\n";
   for (const { id } of selectEntries(state)) {
     const passage = await repository.readPassage(id);
-    // Absent only if it was deleted during the export.
-    if (!passage) continue;
+    const isDeletedMeanwhile = !selectEntriesById(store.getState()).has(id);
+    if (isDeletedMeanwhile) continue;
+    if (!passage) throw new StorageError("unreadable", `Passage ${id} has no record`);
     append(separator + JSON.stringify(exportPassage(passage)));
     separator = ",\n";
   }
