@@ -1,0 +1,141 @@
+import type { FormCheck } from "../check/language-engine";
+import type { Features } from "../codes";
+import { areFeaturesCompatible } from "../tags";
+import type { Lexeme, WordClaim } from "../types";
+import {
+  arePartsInterchangeable,
+  createClaimedLexeme,
+  createModelEntry,
+  findKnownEntries,
+  matchGuessedEntries,
+} from "./claimed-entries";
+import { listSpellings, type Spelling } from "./elision";
+import { type Entry, type Match, matchEntries, PRECISION } from "./entry";
+import { canEndingCarryClaim } from "./possible-endings";
+import { convertToReadings, isListedForm, MAX_WORD_LENGTH, sortMatches } from "./readings";
+import { createWordKey } from "./word-key";
+
+/** A deponent's aorist in -θην may be called middle or passive. */
+function fitsVoice(claim: WordClaim, { features, entry }: Match): boolean {
+  const [claimed, actual] = [claim.voice, features.voice];
+  if (claimed === undefined || actual === undefined || claimed === actual) return true;
+  if (claimed === "act" || actual === "act") return false;
+  if (claimed === "mp" || claimed === "dep" || actual === "mp") return true;
+  return actual === "pass" && [claim.lemma, entry.lexeme.lemma].some((lemma) => /μαι$/.test(lemma));
+}
+
+/** A participle may serve as a noun (ὁ ἄρχων), and an oblique case as an adverb (πολύ, ἰδίᾳ). */
+function fitsPartOfSpeech({ pos }: WordClaim, { features, entry }: Match): boolean {
+  if (arePartsInterchangeable(pos, entry.lexeme.pos)) return true;
+  if (features.case === undefined) return false;
+  return pos === "adv" ? features.case !== "nom" : pos === "noun" || pos === "adj";
+}
+
+function fitsClaim(claim: WordClaim, match: Match): boolean {
+  const { features } = match;
+  // A finite form has no case, and a participle or an infinitive no person.
+  const hasForeignFeature =
+    features.mood !== undefined &&
+    ((claim.case !== undefined && features.person !== undefined) ||
+      (claim.person !== undefined && features.person === undefined));
+  return (
+    !hasForeignFeature &&
+    fitsPartOfSpeech(claim, match) &&
+    fitsVoice(claim, match) &&
+    areFeaturesCompatible(claim, { ...features, voice: undefined })
+  );
+}
+
+/** The trait that shows the part of a table to which a form belongs. */
+function getRevealingTrait({ mood, tense, voice, degree }: Features): string | undefined {
+  if (degree === "comp" || degree === "sup") return "gradable";
+  if (mood === "vadj") return "verbal_adjective";
+  if (tense === "futperf") return "future_perfect";
+  if (tense === "fut" && voice === "pass") return "future_passive";
+  if (voice === "mid") return "middle";
+  return voice === "mp" ? "passive" : undefined;
+}
+
+/** Tables leave out a middle or a comparative that may not exist, until a text shows it. */
+function createAttestedLexeme({ entry: { lexeme }, features, isRare }: Match): Lexeme {
+  const trait = isRare ? getRevealingTrait(features) : undefined;
+  if (trait === undefined || lexeme.inflection === undefined) return lexeme;
+  const traits = [...new Set([...lexeme.inflection.traits, trait])];
+  return { ...lexeme, inflection: { ...lexeme.inflection, traits } };
+}
+
+/** The offset of the last `letterCount` letters, whether or not their marks are precomposed. */
+function findEndingStart(surface: string, letterCount: number): number | undefined {
+  const offsets = [...surface.matchAll(/\p{L}/gu)].map(({ index }) => index);
+  return letterCount > 0 && letterCount < offsets.length ? offsets.at(-letterCount) : undefined;
+}
+
+function describeMatch(surface: string, match: Match): Partial<FormCheck> {
+  const { fullForm } = match.spelling;
+  if (fullForm !== undefined) return { fullForm };
+  const endingStart = findEndingStart(surface, match.endingLength);
+  return endingStart === undefined ? {} : { endingStart };
+}
+
+/** True when the word could be a form of `entry` that its Attic tables lack: χώρης, ἔλειψα. */
+function sharesRoot(entry: Entry, spellings: Spelling[]): boolean {
+  return entry.stems.some(({ letters }) => {
+    const root = letters.slice(0, Math.max(letters.length - 2, 2));
+    return spellings.some((spelling) => spelling.letters.startsWith(root));
+  });
+}
+
+/** The verdict on a word that is none of the forms known or guessed for its claimed lemma. */
+function judgeUnmatchedClaim(
+  claim: WordClaim,
+  listedEntry: Entry | undefined,
+  spellings: Spelling[],
+): Pick<FormCheck, "verdict" | "rule"> {
+  // Foreign names and the names of letters do not decline.
+  const isLemma = createWordKey(claim.surface) === createWordKey(claim.lemma);
+  if (isLemma && claim.pos !== "verb") return { verdict: "unchecked" };
+  if (isListedForm(claim.surface) || (listedEntry && !sharesRoot(listedEntry, spellings))) {
+    return { verdict: "contradicted", rule: "lemma" };
+  }
+  return canEndingCarryClaim(claim, spellings)
+    ? { verdict: "unchecked" }
+    : { verdict: "contradicted", rule: "form" };
+}
+
+/** Diacritics may be misread, but not where they make another word: εἰς is no form of εἷς. */
+function matchKnownEntries(entries: Entry[], surface: string, spellings: Spelling[]): Match[] {
+  const matches = matchEntries(entries, spellings);
+  const isInexact = matches.some(({ precision }) => precision !== PRECISION.exact);
+  return isInexact && isListedForm(surface) ? [] : matches;
+}
+
+export function checkForm(claim: WordClaim): FormCheck {
+  if (Math.max(claim.surface.length, claim.lemma.length) > MAX_WORD_LENGTH) {
+    return { verdict: "unchecked", lemmaReadings: [], lexeme: createClaimedLexeme(claim) };
+  }
+  const spellings = listSpellings(claim.surface);
+  const knownEntries = findKnownEntries(claim);
+  const listedEntry = knownEntries.find(
+    ({ lexeme }) => lexeme.paradigmSource === "lexicon" && lexeme.pos === claim.pos,
+  );
+  const modelEntry = listedEntry ? undefined : createModelEntry(claim);
+  const entries = modelEntry ? [modelEntry, ...knownEntries] : knownEntries;
+
+  const isFitting = (match: Match): boolean => fitsClaim(claim, match);
+  let matches = matchKnownEntries(entries, claim.surface, spellings);
+  // A noun's paradigm fixes all its forms, but a verb's may leave a tense out.
+  const mayGuess = !listedEntry && (!modelEntry || claim.pos === "verb");
+  if (mayGuess && !matches.some(isFitting)) {
+    matches = [...matches, ...matchGuessedEntries(claim, spellings)];
+  }
+
+  const lemmaReadings = convertToReadings(sortMatches(matches));
+  const match = matches.find(isFitting);
+  if (match !== undefined) {
+    const lexeme = createAttestedLexeme(match);
+    return { verdict: "confirmed", lemmaReadings, lexeme, ...describeMatch(claim.surface, match) };
+  }
+  const lexeme = (listedEntry ?? modelEntry)?.lexeme ?? createClaimedLexeme(claim);
+  if (matches.length > 0) return { verdict: "contradicted", rule: "form", lemmaReadings, lexeme };
+  return { ...judgeUnmatchedClaim(claim, listedEntry, spellings), lemmaReadings, lexeme };
+}

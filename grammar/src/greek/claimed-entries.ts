@@ -1,0 +1,117 @@
+// The entries that a claim's lemma stands for: from the lexicon, its paradigm, or a guess.
+import type { PartOfSpeech } from "../codes";
+import type { Inflection, Lexeme, WordClaim } from "../types";
+import { addAccentMark, countSyllables, getAccentPosition, removeAccent } from "./accent";
+import type { Spelling } from "./elision";
+import { createEntry, type Entry, type Match, matchEntries, PRECISION } from "./entry";
+import { findCompoundsByLemma } from "./lexicon/compounds";
+import { createAdverbEntry, findEntriesByLemma } from "./lexicon/lexicon";
+import { guessAdjectiveInflections, guessNounInflections } from "./paradigm/guess-nominal";
+import { guessVerbInflections } from "./paradigm/guess-verb";
+import { parseModelParadigm } from "./paradigm/model-paradigm";
+import { searchLexicon } from "./readings";
+import { ACUTE, dropLetters, getLetters } from "./spelling";
+import { createWordKey } from "./word-key";
+
+/** Grammars draw the lines within each group differently, so any label of it is accepted. */
+const INTERCHANGEABLE_PARTS: PartOfSpeech[][] = [
+  ["noun", "adj", "pron", "num", "art"],
+  ["adv", "conj", "particle", "interj"],
+  ["adv", "conj", "prep"],
+];
+
+export function arePartsInterchangeable(first: PartOfSpeech, second: PartOfSpeech): boolean {
+  return (
+    first === second ||
+    INTERCHANGEABLE_PARTS.some((group) => group.includes(first) && group.includes(second))
+  );
+}
+
+/** True for a form that some dictionaries use as a headword: ἡμεῖς, ἀμείνων, φαίνομαι, εἶδον. */
+function isCitationForm({ features, precision, spelling }: Match): boolean {
+  if (precision !== PRECISION.exact && getAccentPosition(spelling.key) >= 0) return false;
+  if (features.case !== undefined) return features.case === "nom" && features.number !== "du";
+  return features.mood === undefined || (features.mood === "ind" && features.person !== "2");
+}
+
+export function findHeadwordEntries(lemma: string): Entry[] {
+  const key = createWordKey(lemma);
+  const mayBeVerb = /(ω|μι|μαι|οιδα)$/.test(key);
+  return [...findEntriesByLemma(key), ...(mayBeVerb ? findCompoundsByLemma(key) : [])];
+}
+
+/** The lexicon's entries for the claimed lemma, those of the claimed part of speech first. */
+export function findKnownEntries({ lemma, pos }: WordClaim): Entry[] {
+  const entries = [
+    ...findHeadwordEntries(lemma),
+    ...searchLexicon(lemma)
+      .filter(isCitationForm)
+      .map(({ entry }) => entry),
+  ];
+  // An adverb may be cited by its adjective: καλῶς, from καλός.
+  const adjectives = pos === "adv" ? entries.filter(({ lexeme }) => lexeme.pos !== "verb") : [];
+  const all = [
+    ...new Set(entries),
+    ...adjectives.flatMap((entry) => createAdverbEntry(entry) ?? []),
+  ];
+  return [
+    ...all.filter(({ lexeme }) => lexeme.pos === pos),
+    ...all.filter(({ lexeme }) => lexeme.pos !== pos),
+  ];
+}
+
+/** The lexeme of a word that the lexicon lacks. A guess never becomes its `inflection`. */
+export function createClaimedLexeme({ lemma, pos, paradigm }: WordClaim): Lexeme {
+  return { lemma, pos, paradigm: paradigm || lemma, paradigmSource: "model" };
+}
+
+export function createModelEntry(claim: WordClaim): Entry | undefined {
+  const inflection = parseModelParadigm(claim);
+  return inflection && createEntry({ ...createClaimedLexeme(claim), inflection }, inflection);
+}
+
+/** The adjectives that an adverb may be cited by or formed from: σοφῶς from σοφός or σοφής. */
+function listAdjectiveLemmas(adverb: string): string[] {
+  if (!getLetters(adverb).endsWith("ωσ")) return [adverb];
+  const stem = dropLetters(adverb, 2);
+  return ["οσ", "ησ"].map((ending) =>
+    getAccentPosition(adverb) === 0
+      ? addAccentMark(removeAccent(stem) + ending, countSyllables(stem), ACUTE)
+      : stem + ending,
+  );
+}
+
+/** The matches of `spellings` under every regular inflection that the claimed lemma may have. */
+export function matchGuessedEntries(claim: WordClaim, spellings: Spelling[]): Match[] {
+  const lemma = createWordKey(claim.lemma);
+  const lexeme = createClaimedLexeme(claim);
+  const createEntries = (inflections: Inflection[]): Entry[] =>
+    inflections.map((inflection) => createEntry(lexeme, inflection));
+
+  if (claim.pos === "verb") {
+    // The guesses differ only in the place of the augment, so the first that matches will do.
+    for (const inflection of guessVerbInflections(lemma)) {
+      const matches = matchEntries(createEntries([inflection]), spellings);
+      if (matches.length > 0) return matches;
+    }
+    return [];
+  }
+  if (claim.pos === "adv") {
+    const adjectives = createEntries(listAdjectiveLemmas(lemma).flatMap(guessAdjectiveInflections));
+    const adverbs = adjectives.flatMap((adjective) => createAdverbEntry(adjective) ?? []);
+    return matchEntries(
+      adverbs.map((adverb) => ({ ...adverb, lexeme })),
+      spellings,
+    );
+  }
+  if (!arePartsInterchangeable(claim.pos, "noun")) return [];
+
+  const matchAsNoun = (): Match[] =>
+    matchEntries(createEntries(guessNounInflections(lemma, claim.gender)), spellings);
+  const matchAsAdjective = (): Match[] =>
+    matchEntries(createEntries(guessAdjectiveInflections(lemma)), spellings);
+  const [matchFirst, matchSecond] =
+    claim.pos === "noun" ? [matchAsNoun, matchAsAdjective] : [matchAsAdjective, matchAsNoun];
+  const matches = matchFirst();
+  return matches.length > 0 ? matches : matchSecond();
+}

@@ -1,0 +1,31 @@
+import type { LanguageEngine } from "../check/language-engine";
+import type { Lexeme, WordClaim } from "../types";
+import { checkForm } from "./check-form";
+import { splitCrasis } from "./crasis";
+import { convertToReadings, isListedForm, searchLexicon } from "./readings";
+import {
+  allowsNumberMismatch,
+  FUNCTION_CASES,
+  getGovernedCases,
+  getGovernedMoods,
+  SYNTAX_RULES,
+} from "./syntax";
+
+function findLexeme(claim: WordClaim): Lexeme | undefined {
+  const { lexeme } = checkForm(claim);
+  return lexeme.paradigmSource === "lexicon" ? lexeme : undefined;
+}
+
+export const greekEngine: LanguageEngine = {
+  language: "grc",
+  splitWord: splitCrasis,
+  findReadings: (surface) => convertToReadings(searchLexicon(surface)),
+  findLexeme,
+  needsParadigm: (surface) => !isListedForm(surface),
+  checkForm,
+  getGovernedCases,
+  getGovernedMoods,
+  functionCases: FUNCTION_CASES,
+  allowsNumberMismatch,
+  syntaxRules: SYNTAX_RULES,
+};

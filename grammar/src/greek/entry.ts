@@ -1,0 +1,104 @@
+import type { Features } from "../codes";
+import type { Inflection, Lexeme } from "../types";
+import { getAccentPosition, listNuclei } from "./accent";
+import type { Spelling } from "./elision";
+import type { Ending } from "./ending-table";
+import { buildForm, type FormSeries, getCellFeatures, isCellReplaced } from "./form-series";
+import { buildSeries, isNumberInUse } from "./inflect";
+import { getLetters } from "./spelling";
+import { foldSpelling } from "./word-key";
+
+/** A lemma prepared for matching. */
+export type Entry = {
+  lexeme: Lexeme;
+  traits: string[];
+  /** `letters` are those of the stem, or of the whole form in a series of one cell. */
+  stems: { letters: string; series: FormSeries }[];
+};
+
+/** Recognition and typing get diacritics wrong, so a form may match by its letters alone. */
+export const PRECISION = { letters: 0, accentPosition: 1, exact: 2 } as const;
+
+export type Match = {
+  entry: Entry;
+  features: Features;
+  spelling: Spelling;
+  endingLength: number;
+  isRare: boolean;
+  precision: number;
+};
+
+export function createEntry(lexeme: Lexeme, inflection: Inflection): Entry {
+  const stems = buildSeries(inflection).map((series) => {
+    const { stem, endings } = series;
+    const text = endings.length === 1 ? stem + endings[0]?.text : stem;
+    return { letters: getLetters(foldSpelling(text)), series };
+  });
+  return { lexeme, traits: inflection.traits, stems };
+}
+
+const indexByEndings = new WeakMap<Ending[], Map<string, Ending[]>>();
+
+function findEndings(endings: Ending[], letters: string): Ending[] {
+  if (endings.length === 1) return letters === "" ? endings : [];
+  let index = indexByEndings.get(endings);
+  if (index === undefined) {
+    index = new Map();
+    for (const ending of endings) appendToIndex(index, getLetters(ending.text), ending);
+    indexByEndings.set(endings, index);
+  }
+  return index.get(letters) ?? [];
+}
+
+export function appendToIndex<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
+  const values = index.get(key);
+  if (values === undefined) index.set(key, [value]);
+  else if (values.at(-1) !== value) values.push(value);
+}
+
+/** An enclitic has an acute on its ultima or none, depending on its neighbors. */
+function removeFinalAcute(key: string): string {
+  return key.replace(/\u0301(?=[^αεηιουω]*$)/, "");
+}
+
+function measurePrecision(formKey: string, key: string, isEnclitic: boolean): number {
+  if (formKey === key) return PRECISION.exact;
+  if (isEnclitic && removeFinalAcute(formKey) === removeFinalAcute(key)) return PRECISION.exact;
+  const isAccentedAlike =
+    getAccentPosition(formKey) === getAccentPosition(key) &&
+    listNuclei(formKey).at(-1) === listNuclei(key).at(-1);
+  return isAccentedAlike ? PRECISION.accentPosition : PRECISION.letters;
+}
+
+/** Every cell of `entry` that has the letters of `spelling`. */
+export function matchEntry(entry: Entry, spelling: Spelling): Match[] {
+  const matches: Match[] = [];
+  for (const { letters, series } of entry.stems) {
+    if (!spelling.letters.startsWith(letters)) continue;
+    for (const ending of findEndings(series.endings, spelling.letters.slice(letters.length))) {
+      const features = getCellFeatures(series, ending);
+      if (isCellReplaced(series, features) || !isNumberInUse(entry.traits, features)) continue;
+      const formKey = foldSpelling(buildForm(series, ending));
+      matches.push({
+        entry,
+        features,
+        spelling,
+        endingLength: getLetters(ending.text).length,
+        isRare: series.isRare || ending.isRare,
+        precision: measurePrecision(formKey, spelling.key, entry.traits.includes("enclitic")),
+      });
+    }
+  }
+  return matches;
+}
+
+export function keepMostPrecise(matches: Match[]): Match[] {
+  const precision = Math.max(...matches.map((match) => match.precision));
+  return matches.filter((match) => match.precision === precision);
+}
+
+export function matchEntries(entries: Entry[], spellings: Spelling[]): Match[] {
+  return keepMostPrecise(
+    spellings.flatMap((spelling) => entries.flatMap((entry) => matchEntry(entry, spelling))),
+  );
+}

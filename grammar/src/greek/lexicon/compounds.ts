@@ -1,0 +1,73 @@
+import type { Lexeme } from "../../types";
+import { removeAccent } from "../accent";
+import { memoizeBounded } from "../bounded-cache";
+import type { Spelling } from "../elision";
+import { createEntry, type Entry, matchEntry } from "../entry";
+import { createCompoundVerb } from "../paradigm/compound-verb";
+import { formatVerbParadigm } from "../paradigm/verb-paradigm";
+import { attachPrefixes, listPrefixSplits, type PrefixSplit } from "../prefixes";
+import { getLetters } from "../spelling";
+import { createWordKey, foldSpelling } from "../word-key";
+import { COMPOUND_VERBS } from "./compound-verbs";
+import { findEntriesByStem } from "./lexicon";
+import { getHeadword } from "./lexicon-line";
+
+const LISTED_COMPOUNDS = new Set(COMPOUND_VERBS.trim().split(/\s+/));
+
+function removeKeyAccent(key: string): string {
+  return foldSpelling(removeAccent(key));
+}
+
+/** Keys have no diaeresis, which `attachPrefixes` writes after πρό: προΐημι. */
+function listKeySplits(key: string): PrefixSplit[] {
+  return listPrefixSplits(removeKeyAccent(key).replace(/προ([ιυ])/, "προ$1\u0308"));
+}
+
+function findBaseVerbs(letters: string): Entry[] {
+  return findEntriesByStem(letters).filter(
+    ({ lexeme, traits }) => lexeme.pos === "verb" && !traits.includes("impersonal"),
+  );
+}
+
+const getUnaccentedKey = memoizeBounded((lemma) => removeKeyAccent(createWordKey(lemma)));
+
+/** An unlisted compound may lack some of its base's parts, so its paradigm counts as generated. */
+function createCompoundEntry(prefixes: string[], base: Entry): Entry[] {
+  if (base.lexeme.inflection === undefined) return [];
+  const inflection = createCompoundVerb(prefixes, base.lexeme.inflection);
+  const paradigm = formatVerbParadigm(inflection);
+  const lemma = getHeadword(paradigm);
+  const paradigmSource = LISTED_COMPOUNDS.has(lemma) ? "lexicon" : "model";
+  const lexeme: Lexeme = { lemma, pos: "verb", paradigm, paradigmSource, inflection };
+  return [createEntry(lexeme, inflection)];
+}
+
+const deriveCompounds = memoizeBounded((unaccentedKey): Entry[] => {
+  for (const { prefixes, base } of listKeySplits(unaccentedKey)) {
+    const verbs = findBaseVerbs(getLetters(base)).filter(
+      ({ lexeme }) => getUnaccentedKey(lexeme.lemma) === foldSpelling(base),
+    );
+    // With no prefixes, the lemma has an entry of its own.
+    if (verbs.length > 0 && prefixes.length === 0) return [];
+    if (verbs.length > 0) return verbs.flatMap((verb) => createCompoundEntry(prefixes, verb));
+  }
+  return [];
+});
+
+/** The entries of a lemma that is a verb of the lexicon with prefixes. πάρειμι has two. */
+export function findCompoundsByLemma(lemmaKey: string): Entry[] {
+  return deriveCompounds(removeKeyAccent(lemmaKey));
+}
+
+/** The compound verbs of which `spelling` may be a form. */
+export function findCompoundsByForm(spelling: Spelling): Entry[] {
+  const lemmaKeys = listKeySplits(spelling.key)
+    .slice(1)
+    .flatMap(({ prefixes, base }) => {
+      const baseSpelling = { key: base, letters: getLetters(base) };
+      return findBaseVerbs(baseSpelling.letters)
+        .filter((verb) => matchEntry(verb, baseSpelling).length > 0)
+        .map(({ lexeme }) => attachPrefixes(prefixes, getUnaccentedKey(lexeme.lemma)));
+    });
+  return [...new Set(lemmaKeys)].flatMap(findCompoundsByLemma);
+}

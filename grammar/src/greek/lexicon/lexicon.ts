@@ -1,0 +1,102 @@
+import type { Lexeme } from "../../types";
+import { appendToIndex, createEntry, type Entry } from "../entry";
+import { deriveAdverb } from "../paradigm/adverb";
+import { createWordKey } from "../word-key";
+import { ADJECTIVES } from "./adjectives";
+import { IRREGULAR_VERBS } from "./irregular-verbs";
+import { parseLexiconLine, removeWrittenLengthMarks, splitLines } from "./lexicon-line";
+import { NAMES } from "./names";
+import { NOUNS } from "./nouns";
+import { PRONOUNS } from "./pronouns";
+import { REGULAR_VERBS } from "./regular-verbs";
+import { UNINFLECTED_WORDS } from "./uninflected";
+
+type Lexicon = {
+  /** In order of likelihood: closed classes first. */
+  ranks: Map<Entry, number>;
+  entriesByLemma: Map<string, Entry[]>;
+  entriesByStem: Map<string, Entry[]>;
+};
+
+const SECTIONS = [
+  ...PRONOUNS,
+  ...UNINFLECTED_WORDS,
+  ...NOUNS,
+  ...ADJECTIVES,
+  ...IRREGULAR_VERBS,
+  ...REGULAR_VERBS,
+  ...NAMES,
+];
+
+/** The adverb in -ως of an adjective. It has a table only if the adjective's shows its degrees. */
+export function createAdverbEntry(adjective: Entry): Entry | undefined {
+  const inflection = deriveAdverb(adjective.stems.map(({ series }) => series));
+  if (inflection === undefined) return undefined;
+  const [positive = ""] = Object.values(inflection.stems);
+  const lemma = removeWrittenLengthMarks(positive.replace("-", ""));
+  const lexeme: Lexeme = {
+    lemma,
+    pos: "adv",
+    paradigm: lemma,
+    paradigmSource: adjective.lexeme.paradigmSource,
+    ...(adjective.traits.includes("gradable") && { inflection }),
+  };
+  return createEntry(lexeme, inflection);
+}
+
+function buildLexicon(): Lexicon {
+  const lexicon: Lexicon = {
+    ranks: new Map(),
+    entriesByLemma: new Map(),
+    entriesByStem: new Map(),
+  };
+  const addEntry = (entry: Entry, aliases: string[]): void => {
+    lexicon.ranks.set(entry, lexicon.ranks.size);
+    for (const lemma of [entry.lexeme.lemma, ...aliases]) {
+      appendToIndex(lexicon.entriesByLemma, createWordKey(lemma), entry);
+    }
+    for (const { letters } of entry.stems) appendToIndex(lexicon.entriesByStem, letters, entry);
+  };
+  for (const section of SECTIONS) {
+    for (const line of splitLines(section.text)) {
+      const { lexeme, inflection, aliases } = parseLexiconLine(line, section);
+      const entry = createEntry(lexeme, inflection);
+      addEntry(entry, aliases);
+      const adverb = lexeme.pos === "adj" ? createAdverbEntry(entry) : undefined;
+      if (adverb && !lexicon.entriesByLemma.has(createWordKey(adverb.lexeme.lemma))) {
+        addEntry(adverb, []);
+      }
+    }
+  }
+  return lexicon;
+}
+
+let lexicon: Lexicon | undefined;
+
+function getLexicon(): Lexicon {
+  return (lexicon ??= buildLexicon());
+}
+
+export function listEntries(): Entry[] {
+  return [...getLexicon().ranks.keys()];
+}
+
+/** Lower is likelier. A derived compound ranks after every entry. */
+export function getEntryRank(entry: Entry): number {
+  const { ranks } = getLexicon();
+  return ranks.get(entry) ?? ranks.size;
+}
+
+export function findEntriesByLemma(lemmaKey: string): Entry[] {
+  return getLexicon().entriesByLemma.get(lemmaKey) ?? [];
+}
+
+/** The entries that have a stem with which `letters` begin. */
+export function findEntriesByStem(letters: string): Entry[] {
+  const { entriesByStem } = getLexicon();
+  const entries = new Set<Entry>();
+  for (let length = 0; length <= letters.length; length += 1) {
+    for (const entry of entriesByStem.get(letters.slice(0, length)) ?? []) entries.add(entry);
+  }
+  return [...entries];
+}

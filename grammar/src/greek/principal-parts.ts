@@ -1,0 +1,119 @@
+// Which conjugation each principal part follows, told from its ending.
+import { removeAccent } from "./accent";
+import { type EndingTable, parseVariants } from "./ending-table";
+import * as aorists from "./endings/aorists";
+import * as perfects from "./endings/perfects";
+import * as presents from "./endings/presents";
+import type { Conjugation } from "./endings/presents";
+import { detachPrefixes } from "./prefixes";
+import { CIRCUMFLEX, decompose, dropLetters, getLetters } from "./spelling";
+
+/** `pattern` is tested on bare letters, and its first group captures the ending. */
+export type PartRule = readonly [pattern: RegExp, conjugation: Conjugation];
+
+export type PrincipalPart = {
+  prefixes: string[];
+  /** Unaccented and without prefixes; augmented if the part is. */
+  stem: string;
+  /** Given in parentheses after an aorist whose augment is irregular: "εἶδον (ἰδ-)". */
+  unaugmentedStem: string | undefined;
+  conjugation: Conjugation;
+  isMiddle: boolean;
+  isRare: boolean;
+};
+
+/** Keyed by `Inflection.pattern`. The first rule that matches a present applies. */
+export const PRESENT_RULES: Record<string, PartRule> = {
+  verb_eta: [/(?:ζ|χρ|διψ|πειν)(αω|αομαι)$/, presents.CONTRACT_ETA],
+  verb_alpha: [/(αω|αομαι)$/, presents.CONTRACT_ALPHA],
+  verb_monosyllabic: [/^(?:πλ|πν|ρ|θ|χ|δ|ν|ζ|τρ)(εω|εομαι)$/, presents.MONOSYLLABIC_EPSILON],
+  verb_epsilon: [/(εω|εομαι)$/, presents.CONTRACT_EPSILON],
+  verb_omicron: [/(οω|οομαι)$/, presents.CONTRACT_OMICRON],
+  verb_mi_omicron: [/διδ(ωμι|ομαι)$/, presents.ATHEMATIC_OMICRON],
+  verb_mi_epsilon: [/(?:τιθ|ι)(ημι|εμαι)$/, presents.ATHEMATIC_EPSILON],
+  verb_mi_deponent: [/(?:δυν|επιστ|κρεμ|αγ|ερ)(αμαι)$/, presents.ATHEMATIC_DEPONENT],
+  verb_mi_alpha: [/(ημι|αμαι)$/, presents.ATHEMATIC_ALPHA],
+  verb_mi_upsilon: [/[νλ](υμι|υμαι)$/, presents.ATHEMATIC_UPSILON],
+  verb_omega: [/(ω|ομαι)$/, presents.THEMATIC],
+};
+
+/** A future has the endings of a present, without subjunctive and imperative. */
+function deriveFuture(present: { active: EndingTable; middle: EndingTable }): Conjugation {
+  const omitMoods = ({ subj, imp, ...table }: EndingTable): EndingTable => table;
+  return { active: omitMoods(present.active), middle: omitMoods(present.middle) };
+}
+
+export const SIGMATIC_FUTURE = deriveFuture(presents.THEMATIC);
+const SIGMATIC_FUTURE_RULE: PartRule = [/(ω|ομαι)$/, SIGMATIC_FUTURE];
+const CONTRACT_FUTURE_RULE: PartRule = [/(ω|ουμαι)$/, deriveFuture(presents.CONTRACT_EPSILON)];
+const ALPHA_FUTURE_RULE: PartRule = [/(ω|ωμαι)$/, deriveFuture(presents.CONTRACT_ALPHA)];
+
+/** ἐλῶ, βιβῶ and σκεδῶ contract like τιμάω; every other future in -ῶ like φιλέω. */
+export function selectFutureRule(future: string, present: string): PartRule {
+  if (!future.includes(CIRCUMFLEX)) return SIGMATIC_FUTURE_RULE;
+  const hasAlphaStem = /(αυν|αζ|αννυ)(ω|ομαι|μι|μαι)$/.test(getLetters(present));
+  return hasAlphaStem ? ALPHA_FUTURE_RULE : CONTRACT_FUTURE_RULE;
+}
+
+export const AORIST_RULES: PartRule[] = [
+  [/εθ(ηκα|εμην)$/, aorists.ETHEKA],
+  [/εδ(ωκα|ομην)$/, aorists.EDOKA],
+  [/(ηκα|ειμην)$/, aorists.HEKA],
+  [/(α|αμην)$/, aorists.WEAK_AORIST],
+  [/^εσχ(ον)$/, aorists.ESCHON],
+  [/εσχ(ον|ομην)$/, aorists.COMPOUND_ESCHON],
+  [/^(?:ειπ|ηλθ|ηυρ|ευρ|ειδ|ελαβ)(ον)$/, aorists.OXYTONE_IMPERATIVE_AORIST],
+  [/(ον|ομην)$/, aorists.STRONG_AORIST],
+  [/ε(?:β|στ|φθ|τλ|πτ)(ην)$/, aorists.ROOT_ETA_AORIST],
+  [/(ην)$/, aorists.ETA_AORIST],
+  [/(αν)$/, aorists.ROOT_ALPHA_AORIST],
+  [/(ων)$/, aorists.ROOT_OMEGA_AORIST],
+  [/(υν)$/, aorists.ROOT_UPSILON_AORIST],
+];
+
+export const PASSIVE_RULES: PartRule[] = [
+  [/θ(ην)$/, aorists.THETA_AORIST],
+  [/(ην)$/, aorists.ETA_AORIST],
+];
+
+export const PERFECT_RULES: PartRule[] = [
+  [/τεθν(αναι)$/, perfects.TETHNANAI],
+  [/(αναι)$/, perfects.ROOT_PERFECT],
+  [/(α)$/, perfects.PERFECT],
+];
+
+/** The first person hides a nasal of the stem (πέπεμμαι, πέπεμπται), which the present shows. */
+export function listPerfectMiddleRules(present: string): PartRule[] {
+  const stem = getLetters(present).replace(/(ω|ομαι)$/, "");
+  return [
+    [/(μμαι)$/, /μ(π|πτ|φ)$/.test(stem) ? perfects.NASAL_LABIAL_PERFECT : perfects.LABIAL_PERFECT],
+    [/(γμαι)$/, /γ[γχ]$/.test(stem) ? perfects.NASAL_VELAR_PERFECT : perfects.VELAR_PERFECT],
+    [/(σμαι)$/, /(αι|[^α]υ)ν$/.test(stem) ? perfects.NASAL_PERFECT : perfects.DENTAL_PERFECT],
+    [/[λρ](μαι)$/, perfects.LIQUID_PERFECT],
+    [/(μαι)$/, perfects.VOWEL_PERFECT],
+  ];
+}
+
+/**
+ * Reads the variants of one principal part. `getRules` receives each decomposed form; a form that
+ * no rule matches is left out.
+ */
+export function parsePrincipalPart(
+  cell: string | undefined,
+  verbPrefixes: string[],
+  getRules: (form: string) => PartRule[],
+): PrincipalPart[] {
+  return parseVariants(cell).flatMap(({ text, isRare }) => {
+    const [form = "", givenStem] = text.split(/ \(|-\)/).map(decompose);
+    const letters = getLetters(form);
+    for (const [pattern, conjugation] of getRules(form)) {
+      const ending = pattern.exec(letters)?.[1];
+      if (ending === undefined) continue;
+      const stem = dropLetters(removeAccent(form), ending.length);
+      const { prefixes, base } = detachPrefixes(verbPrefixes, stem);
+      const isMiddle = /μαι|μην/.test(ending);
+      return { prefixes, stem: base, unaugmentedStem: givenStem, conjugation, isMiddle, isRare };
+    }
+    return [];
+  });
+}
