@@ -60,7 +60,8 @@ function parseRecord(bytes: Buffer): WhitakerRecord {
       .trim()
       .replace("zzz", "")
       .replaceAll("j", "i")
-      .replaceAll("J", "I");
+      .replaceAll("J", "I")
+      .replace("iic", "ic");
   const pos = PARTS_OF_SPEECH[bytes.readUInt8(OFFSETS.pos)] ?? "-";
   // An adverb has no class, so its degree comes first.
   const subtypeIndex = bytes.readUInt8(pos === "adv" ? OFFSETS.class : OFFSETS.subtype);

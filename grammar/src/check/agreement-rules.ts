@@ -1,5 +1,5 @@
 import type { WordClaim } from "../types";
-import { agreeIn, createAgreement, type AgreementFeature } from "./constraints";
+import { agreeIn, createAgreement, isFiniteVerb, type AgreementFeature } from "./constraints";
 import type { SyntaxRule } from "./language-engine";
 import {
   findDependents,
@@ -9,19 +9,25 @@ import {
   hasOwnPreposition,
   hasPreposition,
   isCoordinated,
+  type IndexedClaim,
 } from "./tree";
 
-function isModifier(claim: WordClaim, head: WordClaim): boolean {
+function isModifier(claim: WordClaim, head: WordClaim, dependents: IndexedClaim[]): boolean {
   if (claim.function === "attributo" || claim.function === "articolo") return true;
-  // A participle or a predicative adjective that depends on its noun.
-  const isPredicative =
-    claim.function === "predicato" || claim.function?.startsWith("predicativo") === true;
-  return isPredicative && claim.pos !== "noun" && (head.pos === "noun" || head.pos === "pron");
+  if (claim.pos === "noun" || (head.pos !== "noun" && head.pos !== "pron")) return false;
+  if (claim.function !== "predicato") return claim.function?.startsWith("predicativo") === true;
+  // With a subject or an auxiliary, a participle is the verb of a relative clause: urbem quae capta est.
+  return !dependents.some((word) => word.claim.function === "soggetto" || isFiniteVerb(word.claim));
 }
 
 const constrainModifier: SyntaxRule = (claim, index, claims) => {
   const head = findHead(claims, index);
-  if (!head || !isModifier(claim, head.claim) || hasOwnPreposition(claims, index)) return [];
+  if (
+    !head ||
+    !isModifier(claim, head.claim, findDependents(claims, index)) ||
+    hasOwnPreposition(claims, index)
+  )
+    return [];
   // One attribute can cover several nouns, and several can share one: legiones prima et secunda.
   const coversSeveralNouns = claim.number === "pl" && isCoordinated(claims, head.index);
   const sharesNoun =

@@ -27,7 +27,7 @@ export function checkClaims(engine: LanguageEngine, claims: WordClaim[]): WordCh
   return tokens.map((token) => {
     const { verdict, rule, lemmaReadings, ...details } = token.form;
     const alternatives = listAlternatives(token, engine.findReadings(token.claim.surface));
-    const otherReadings = summarizeAlternatives(alternatives);
+    const otherReadings = summarizeAlternatives(token, alternatives);
     const objection = verdict === "contradicted" ? { rule: rule ?? "form" } : objections.get(token);
     if (objection) return { verdict: "contradicted", objection, otherReadings, ...details };
     const decidedBy = findDecidingReason(token, alternatives);

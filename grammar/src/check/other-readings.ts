@@ -6,16 +6,15 @@ import type { CheckedToken } from "./objections";
 /** Every token stores its other readings, so their number bounds the size of a passage. */
 const MAX_OTHER_READINGS = 6;
 
-/** Readings that differ only in gender become one without it: omnibus is "dativo plurale". */
-function mergeReadings(readings: FormReading[]): Reading[] {
-  const merged = new Map<string, Reading>();
-  for (const { isRare, gender, ...reading } of readings) {
-    const key = `${reading.lemma} ${formatTag(reading).replace(/ ?pos$/, "") || reading.pos}`;
-    const earlier = merged.get(key);
-    if (!earlier) merged.set(key, gender ? { ...reading, gender } : reading);
-    else if (earlier.gender !== gender) delete earlier.gender;
-  }
-  return [...merged.values()];
+function isClaimed({ claim, form }: CheckedToken, reading: Reading): boolean {
+  return (
+    form.verdict === "confirmed" &&
+    (reading.pos === form.lexeme.pos ||
+      reading.pos === claim.pos ||
+      (reading.case !== undefined && claim.case !== undefined)) &&
+    areFeaturesCompatible(claim, reading) &&
+    form.lemmaReadings.some(({ lemma }) => lemma === reading.lemma)
+  );
 }
 
 /**
@@ -23,24 +22,28 @@ function mergeReadings(readings: FormReading[]): Reading[] {
  * ones appear only for a contradicted claim that has no usual one.
  */
 export function listAlternatives(
-  { claim, form }: CheckedToken,
+  token: CheckedToken,
   lexiconReadings: FormReading[],
 ): FormReading[] {
-  const isClaimed = (reading: Reading): boolean =>
-    form.verdict === "confirmed" &&
-    (reading.lemma === form.lexeme.lemma ||
-      form.lemmaReadings.some(({ lemma }) => lemma === reading.lemma)) &&
-    (reading.pos === form.lexeme.pos || (reading.case !== undefined && claim.case !== undefined)) &&
-    areFeaturesCompatible(claim, reading);
-  const alternatives = [...form.lemmaReadings, ...lexiconReadings].filter(
-    (reading) => !isClaimed(reading),
-  );
-  const usual = alternatives.filter(({ isRare }) => !isRare);
-  return usual.length === 0 && form.verdict === "contradicted" ? alternatives : usual;
+  const readings = [...token.form.lemmaReadings, ...lexiconReadings];
+  const usual = readings.filter((reading) => !reading.isRare && !isClaimed(token, reading));
+  return usual.length === 0 && token.form.verdict === "contradicted" ? readings : usual;
 }
 
-export function summarizeAlternatives(alternatives: FormReading[]): Reading[] {
-  return mergeReadings(alternatives).slice(0, MAX_OTHER_READINGS);
+/** Readings that differ only in gender become one without it: omnibus is "dativo plurale". */
+export function summarizeAlternatives(token: CheckedToken, alternatives: FormReading[]): Reading[] {
+  const merged = new Map<string, Reading>();
+  for (const { isRare, gender, ...reading } of alternatives) {
+    if (reading.degree === "pos") delete reading.degree;
+    const key = `${reading.lemma} ${formatTag(reading) || reading.pos}`;
+    const earlier = merged.get(key);
+    if (!earlier) merged.set(key, gender ? { ...reading, gender } : reading);
+    else if (earlier.gender !== gender) delete earlier.gender;
+  }
+  // Without its gender, a merged reading may say no more than the claim.
+  return [...merged.values()]
+    .filter((reading) => !isClaimed(token, reading))
+    .slice(0, MAX_OTHER_READINGS);
 }
 
 /** The constraint that rules out the most alternatives; among equals, the first. */

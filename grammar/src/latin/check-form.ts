@@ -6,6 +6,7 @@ import { fitsClaim } from "./claim-fit";
 import type { Ending } from "./endings/ending-table";
 import { createFormIndex, type Match } from "./form-index";
 import { findEntryMatches, findLemmaEntries, selectEntry } from "./lexemes";
+import { createSpellingKey } from "./lexicon/spelling";
 import { guessParadigms } from "./paradigm/guess-paradigms";
 import { parseParadigm, splitParadigm } from "./paradigm/parse-paradigm";
 import { isCommonForm, isRareEntry, listMatchReadings } from "./readings";
@@ -92,11 +93,28 @@ function checkByLemmaAlone(claim: WordClaim): FormCheck | undefined {
   return check && !isTableCertain ? { ...check, lexeme: createClaimedLexeme(claim) } : check;
 }
 
+function checkByClaimedParadigm(claim: WordClaim): FormCheck | undefined {
+  return claim.paradigm ? judgeMatches(claim, matchParadigms(claim, [claim.paradigm])) : undefined;
+}
+
+/** A derived word keeps its claimed lemma: the noun Aquitani, though listed under Aquitanus. */
+function selectShownLexeme(claim: WordClaim, lexeme: Lexeme): Lexeme {
+  if (
+    lexeme.pos === claim.pos ||
+    createSpellingKey(lexeme.lemma) === createSpellingKey(claim.lemma)
+  )
+    return lexeme;
+  if (!claim.case) return createClaimedLexeme(claim);
+  const check = checkByClaimedParadigm(claim) ?? checkByLemmaAlone(claim);
+  return check?.verdict === "confirmed" && check.lexeme.inflection ? check.lexeme : lexeme;
+}
+
 /** Takes the forms of the lemma from the lexicon, else its claimed paradigm, else its ending. */
 export function checkLatinForm(claim: WordClaim): FormCheck {
   const entries = findLemmaEntries(claim);
   const lexiconCheck = judgeMatches(claim, findEntryMatches(claim, entries));
-  if (lexiconCheck?.verdict === "confirmed") return lexiconCheck;
+  if (lexiconCheck?.verdict === "confirmed")
+    return { ...lexiconCheck, lexeme: selectShownLexeme(claim, lexiconCheck.lexeme) };
 
   const knownLexeme = lexiconCheck?.lexeme ?? selectEntry(claim, entries)?.lexeme;
   const lexeme = knownLexeme ?? createClaimedLexeme(claim, claim.paradigm || claim.lemma);
@@ -108,10 +126,7 @@ export function checkLatinForm(claim: WordClaim): FormCheck {
     return lexiconCheck ?? { verdict: "contradicted", rule: "lemma", lemmaReadings: [], lexeme };
   }
 
-  const paradigmCheck = judgeMatches(
-    claim,
-    matchParadigms(claim, claim.paradigm ? [claim.paradigm] : []),
-  );
+  const paradigmCheck = checkByClaimedParadigm(claim);
   if (paradigmCheck) return paradigmCheck;
   if (lexiconCheck?.lexeme.pos === claim.pos && !isUnlistedName) return lexiconCheck;
   return checkByLemmaAlone(claim) ?? { verdict: "unchecked", lemmaReadings: [], lexeme };

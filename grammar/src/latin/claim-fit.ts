@@ -5,7 +5,6 @@ import type { Reading, WordClaim } from "../types";
 import type { Match } from "./form-index";
 import { createSpellingKey } from "./lexicon/spelling";
 import { listMatchReadings } from "./readings";
-import { isPerfectSystem } from "./traits";
 
 const NOMINALS: PartOfSpeech[] = ["noun", "adj", "pron", "num"];
 const LEMMA_WITH_DEGREE = /(ior|minor|ius|minus|plus|plures|magis)$|(im|rem|summ)(us|e)$/;
@@ -43,17 +42,6 @@ function getComparedFeatures(claim: WordClaim, reading: Reading, traits: string[
     createSpellingKey(claim.surface).startsWith(lemmaKey.slice(0, -2))
   ) {
     features.degree = undefined;
-  }
-
-  // A participle may be claimed with the features of its compound form: profectus (est).
-  const isCompoundPart =
-    reading.mood === "part" &&
-    reading.tense !== "pres" &&
-    !claim.case &&
-    (reading.case === "nom" || claim.mood === "inf");
-  if (isCompoundPart && claim.mood !== "imp") {
-    features.mood = undefined;
-    if (reading.tense === "perf" && isPerfectSystem(claim)) features.tense = undefined;
   }
   return features;
 }

@@ -7,7 +7,7 @@ import { listStems, type Stem } from "./stems";
 import { applyTraits } from "./traits";
 
 /** One way to read a form as a stem of `entry` and an ending. */
-export type Match = { entry: Entry; ending: Ending };
+export type Match = { entry: Entry; stem: string; ending: Ending };
 
 export type FormIndex = (surface: string) => Match[];
 
@@ -69,7 +69,7 @@ export function createFormIndex(entries: Entry[]): FormIndex {
         const { inflection } = entry.lexeme;
         for (const tableEnding of endings.get(endingKey) ?? []) {
           const ending = inflection ? applyTraits(inflection, stem, tableEnding) : tableEnding;
-          if (ending) matches.push({ entry, ending });
+          if (ending) matches.push({ entry, stem: stem.text, ending });
         }
       }
     }

@@ -9,7 +9,7 @@ import { listGenders } from "./traits";
 /** Entries of this rank or above are not offered as other readings of a form. */
 const RARE_RANK = 4;
 const RARE_ENDING_PENALTY = 2.5;
-const NAME_IN_LOWER_CASE_PENALTY = 4;
+const SPELLING_PENALTY = 4;
 
 /** Added to the entry's rank, so that the usual features of prose come first. */
 const FEATURE_PENALTIES: Partial<Record<FeatureValue, number>> = {
@@ -39,12 +39,22 @@ function findUnsortedMatches(surface: string): Match[] {
   const matches = findLexiconMatches(surface);
   // An abbreviation shows no case, and is the rare reading of a word such as Non or Id.
   const ending = { text: "", features: {}, isRare: matches.some(({ entry }) => entry.rank <= 1) };
-  return [...matches, ...findAbbreviatedEntries(surface).map((entry) => ({ entry, ending }))];
+  return [
+    ...matches,
+    ...findAbbreviatedEntries(surface).map((entry) => ({ entry, stem: surface, ending })),
+  ];
 }
 
-function getEntryPenalty(surface: string, { entry }: Match): number {
-  const isNameInLowerCase = startsWithCapital(entry.lexeme.lemma) && !startsWithCapital(surface);
-  return entry.rank + (isNameInLowerCase ? NAME_IN_LOWER_CASE_PENALTY : 0);
+function countLetterV(text: string): number {
+  return text.split("v").length - 1;
+}
+
+/** The entry's rank, raised when the spelling speaks against it: volvit is not voluit. */
+function getEntryPenalty(surface: string, { entry, stem, ending }: Match): number {
+  const isNameInLowerCase = /^[A-Z]/.test(entry.lexeme.lemma) && !startsWithCapital(surface);
+  const hasExtraV =
+    surface.includes("v") && countLetterV(surface) > countLetterV(stem + ending.text);
+  return entry.rank + (isNameInLowerCase || hasExtraV ? SPELLING_PENALTY : 0);
 }
 
 function getPenalty(surface: string, match: Match): number {
@@ -102,6 +112,7 @@ export function findLatinReadings(surface: string): FormReading[] {
   return findMatches(surface).flatMap((match, index, matches) => {
     const isRare =
       match.ending.isRare ||
+      match.ending.features.case === "voc" ||
       isRareEntry(surface, match) ||
       matches.slice(0, index).some((likelier) => repeatsMatch(match, likelier));
     return listMatchReadings(match, isRare);

@@ -1,7 +1,7 @@
-import { createAgreement, createCaseConstraint, differ, isFiniteVerb } from "../check/constraints";
-import type { Case, Constraint, LanguageEngine, Mood, SyntaxRule } from "../check/language-engine";
+import { createCaseConstraint, differ, isFiniteVerb } from "../check/constraints";
+import type { Case, LanguageEngine, Mood, SyntaxRule } from "../check/language-engine";
 import { createPersonRule, createRelativeRule } from "../check/pronoun-rules";
-import { findDependents, findHead, hasPreposition, isCoordinated } from "../check/tree";
+import { findDependents, findHead, hasPreposition } from "../check/tree";
 import type { Features } from "../codes";
 import type { Reading, WordClaim } from "../types";
 import { findLatinLexeme } from "./lexemes";
@@ -72,7 +72,8 @@ export const FUNCTION_CASES: LanguageEngine["functionCases"] = {
   moto_da_luogo: ["abl"],
   moto_per_luogo: ["abl", "acc"],
   moto_a_luogo: ["acc", "dat"],
-  stato_in_luogo: ["abl", "loc"],
+  // Some textbooks call Romae a "genitivo locativo".
+  stato_in_luogo: ["abl", "loc", "gen"],
   tempo_determinato: ["abl", "loc"],
   tempo_continuato: ["acc", "abl"],
   accusativo_relazione: ["acc"],
@@ -89,34 +90,23 @@ const constrainGovernedComplement: SyntaxRule = (claim, index, claims) => {
     : [];
 };
 
-/** In missi sunt the participle agrees with the auxiliary and with their subject. */
+/** In missi sunt the participle is nominative and has the number of its auxiliary. */
 const constrainCompoundForm: SyntaxRule = (claim, index, claims) => {
-  const head = findHead(claims, index);
-  if (!head || claim.function !== "predicato") return [];
-  const pair = [{ claim, index }, head];
-  const auxiliary = pair.find((word) => word.claim.lemma === "sum" && isFiniteVerb(word.claim));
-  // An ablative participle under a form of sum is an ablativo assoluto.
-  const participle = pair.find(
-    (word) => word.claim.pos === "verb" && word.claim.gender && word.claim.tense !== "pres",
-  );
-  if (!auxiliary || !participle || (participle.index === index && claim.case === "abl")) return [];
-
-  const constraints: Constraint[] = [
+  const participle = findHead(claims, index);
+  // A form of sum with dependents is the verb of a clause of its own.
+  const isAuxiliary =
+    claim.lemma === "sum" && isFiniteVerb(claim) && findDependents(claims, index).length === 0;
+  if (!isAuxiliary || participle?.claim.function !== "predicato" || !participle.claim.case)
+    return [];
+  return [
     {
       rule: "subject_verb",
       tokenIndex: participle.index,
-      otherIndex: auxiliary.index,
+      otherIndex: index,
       isSatisfied: (token, verb) =>
-        (token.case ?? "nom") === "nom" && !differ(token.number, verb.number),
+        !differ(token.case, "nom") && !differ(token.number, verb.number),
     },
   ];
-  const [subject] = findDependents(claims, auxiliary.index).filter(
-    (word) => word.claim.function === "soggetto",
-  );
-  if (subject && !isCoordinated(claims, subject.index) && !isCollective(subject.claim)) {
-    constraints.push(createAgreement(participle.index, subject.index, ["gender", "number"]));
-  }
-  return constraints;
 };
 
 export const SYNTAX_RULES: SyntaxRule[] = [

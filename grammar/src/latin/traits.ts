@@ -7,7 +7,7 @@ import { isCellKey, type Stem } from "./stems";
 
 const PERFECT_TENSES: (FeatureValue<"tense"> | undefined)[] = ["perf", "plup", "futperf"];
 
-export function isPerfectSystem(features: Features): boolean {
+function isPerfectSystem(features: Features): boolean {
   return PERFECT_TENSES.includes(features.tense);
 }
 

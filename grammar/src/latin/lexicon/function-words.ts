@@ -12,7 +12,7 @@ idem, eadem, idem | pattern=idem; suffix=dem
 ille, illa, illud | pattern=ille; stem=ill/oll
 iste, ista, istud | pattern=ille; stem=ist
 ipse, ipsa, ipsum | pattern=pronominal; stem=ips; nom m sg=ipse
-alius, alia, aliud | pattern=ille; stem=ali; nom m sg=alius
+alius, alia, aliud | pattern=ille; stem=ali; nom m sg=alius; gen m sg=alterius (alius); gen f sg=alterius (alius); gen n sg=alterius (alius)
 alter, altera, alterum | pattern=pronominal; stem=alter; nom m sg=alter
 uter, utra, utrum | pattern=pronominal; stem=utr; nom m sg=uter
 neuter, neutra, neutrum | pattern=pronominal; stem=neutr; nom m sg=neuter

@@ -20,7 +20,6 @@ nolo, non vis, nolui, nolle | pattern=nolo; present=; perfect=nolu
 malo, mavis, malui, malle | pattern=malo; present=; perfect=malu
 eo, is, ii (ivi), itum, ire | intransitive
 fio, fis, factus sum, fieri | future=fut
-queo, quis, quivi, quire | intransitive
 nequeo, nequis, nequivi, nequire | intransitive
 edo, -is, edidi, editum, -ĕre
 do, das, dedi, datum, dare · sto, stas, steti, statum, stare | intransitive
@@ -96,6 +95,7 @@ revello, -is, revelli, revulsum, -ĕre
 ruo, -is, rui, rutum, -ĕre | future=ruit
 salio, -is, salui, saltum, -ire | perfect=salu/saliv; intransitive
 sono, -as, sonui, sonitum, -are | future=sonat
+spondeo, -es, spopondi, sponsum, -ēre
 tendo, -is, tetendi, tentum (tensum), -ĕre
 valeo, -es, valui, -ēre | future=valit; intransitive
 `;
@@ -112,6 +112,7 @@ edo, -is, edi, esum, -ĕre | ind pres act 2 sg=edis (es); ind pres act 3 sg=edit
 const RARE_HOMOGRAPHS = `
 dico, -as, dicavi, dicatum, -are · accīdo, -is, accīdi, accīsum, -ĕre
 effero, -as, efferavi, efferatum, -are
+queo, quis, quivi, quire | intransitive
 coepio, -is, coepi, coeptum, -ĕre · paeniteo, -es, paenitui, -ēre · pudeo, -es, pudui, -ēre
 `;
 
