@@ -7,6 +7,7 @@ import { SAMPLE_TEXTS } from "../samples";
 import { appSwitches } from "./app-switches";
 import { browserFileSharer } from "./browser-file-sharer";
 import { browserPhotoStore, browserStorage, browserTokenStore } from "./browser-storage";
+import { addBrowserStyles } from "./browser-styles";
 import { createFixedTextReader } from "./fixed-text-reader";
 import { createIframeTextReader } from "./iframe-text-reader";
 import { createLocalBilling } from "./local-billing";
@@ -32,6 +33,7 @@ function addPickerSwitches(photoPicker: PhotoPicker): PhotoPicker {
 
 export function createDevServices(): { services: Services; TextReaderHost?: ComponentType } {
   const isBrowser = Platform.OS === "web";
+  if (isBrowser) addBrowserStyles();
   const { textReader, TextReaderHost } = isBrowser
     ? { textReader: createIframeTextReader(), TextReaderHost: undefined }
     : createWebViewTextReader();

@@ -15,10 +15,7 @@ function hasStudentWork(passage: Passage, sentence: Sentence): boolean {
 
 /** The sentences with attempts, chats or corrections that changing the source to `source` deletes. */
 export function findDroppedSentences(passage: Passage, source: Source): Sentence[] {
-  const unmatchedTexts =
-    source.language === passage.language
-      ? splitSentences(source.language, source.sourceText).map(({ text }) => text)
-      : [];
+  const unmatchedTexts = splitSentences(source.language, source.sourceText).map(({ text }) => text);
   const droppedSentences: Sentence[] = [];
   for (const sentence of passage.sentences) {
     const index = unmatchedTexts.indexOf(sentence.original);

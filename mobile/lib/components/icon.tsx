@@ -35,6 +35,7 @@ const GLYPHS = {
   history: "history",
   info: "information-outline",
   keyboard: "keyboard-outline",
+  keyboardClose: "keyboard-close-outline",
   library: "bookshelf",
   licenses: "scale-balance",
   lock: "lock-outline",

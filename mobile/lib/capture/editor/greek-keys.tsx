@@ -1,10 +1,10 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Touchable } from "@/lib/components/touchable";
 import { useTheme } from "@/lib/contexts/theme-context";
-import { RADIUS } from "@/lib/theme/theme";
+import { MIN_TOUCH_SIZE, RADIUS } from "@/lib/theme/theme";
 import { createInsertion, createModification, type Modifier, type TextEdit } from "./greek-input";
 
 const MODIFIER_KEYS: readonly (readonly [Modifier, string])[] = [
@@ -23,16 +23,24 @@ const MAX_FONT_SCALE = 1.3;
 type Key = { symbol: string; label: string; edit: TextEdit };
 type Props = { onEdit: (edit: TextEdit) => void };
 
+/** When the keys do not all fit, the last visible one is cut in half to show that the row scrolls. */
+function getKeyWidth(rowWidth: number, keyCount: number): number {
+  const capacity = rowWidth / MIN_TOUCH_SIZE;
+  return rowWidth / (capacity >= keyCount ? keyCount : Math.round(capacity) - 0.5);
+}
+
 function KeyRow({ keys, color, onEdit }: Props & { keys: Key[]; color: string }): ReactNode {
+  const [rowWidth, setRowWidth] = useState(0);
+  const keyStyle = [styles.key, { width: getKeyWidth(rowWidth, keys.length) }];
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
     >
       {keys.map(({ symbol, label, edit }) => (
-        <Touchable key={symbol} aria-label={label} onPress={() => onEdit(edit)} style={styles.key}>
+        <Touchable key={symbol} aria-label={label} onPress={() => onEdit(edit)} style={keyStyle}>
           <View style={[styles.keyCap, { backgroundColor: color }]}>
             <AppText variant="ancient" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.symbol}>
               {symbol}
@@ -45,7 +53,7 @@ function KeyRow({ keys, color, onEdit }: Props & { keys: Key[]; color: string })
 }
 
 /** Polytonic keys, which phones lack. The upper row changes the letter before the caret. */
-export function GreekKeys({ onEdit }: Props): ReactNode {
+export function GreekKeys({ onEdit, trailing }: Props & { trailing?: ReactNode }): ReactNode {
   const { t } = useTranslation("capture");
   const { colors } = useTheme();
   const modifierKeys = MODIFIER_KEYS.map(([modifier, symbol]) => ({
@@ -61,14 +69,17 @@ export function GreekKeys({ onEdit }: Props): ReactNode {
   return (
     <View role="toolbar" aria-label={t("greekKeys.label")}>
       <KeyRow keys={modifierKeys} color={colors.accentSoft} onEdit={onEdit} />
-      <KeyRow keys={characterKeys} color={colors.surfaceMuted} onEdit={onEdit} />
+      <View style={styles.characterRow}>
+        <KeyRow keys={characterKeys} color={colors.surfaceMuted} onEdit={onEdit} />
+        {trailing}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1 },
-  key: { flexGrow: 1, padding: 2 },
+  characterRow: { flexDirection: "row" },
+  key: { padding: 2 },
   keyCap: {
     flexGrow: 1,
     alignItems: "center",

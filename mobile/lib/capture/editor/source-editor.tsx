@@ -1,5 +1,5 @@
 import { LANGUAGES } from "@chiosa/grammar";
-import { useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -17,8 +17,6 @@ import { SourceProblemNotice } from "./source-problem-notice";
 import { useCaretEditing } from "./use-caret-editing";
 import { useIsKeyboardVisible } from "./use-is-keyboard-visible";
 import type { SourceForm } from "./use-source-form";
-
-const MIN_TEXT_HEIGHT = 184;
 
 type Props = {
   form: SourceForm;
@@ -44,12 +42,23 @@ export function SourceEditor({
     field: { ref: registerInput },
     fieldState,
   } = useController({ control, name: "sourceText" });
-  const [textHeight, setTextHeight] = useState(0);
-  const [isTextLastFocused, setIsTextLastFocused] = useState(false);
+  const [isEditingText, setIsEditingText] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const showsGreekKeys = isEditingText && values.language === "grc";
   const { selectionProps, applyEdit } = useCaretEditing(values.sourceText, form.setText, () =>
     form.setFocus("sourceText"),
   );
+
+  const stopEditing = useCallback(() => {
+    setIsEditingText(false);
+    Keyboard.dismiss();
+  }, []);
+  // Android's back button hides the keyboard but leaves the field focused.
+  useEffect(() => {
+    if (!isEditingText) return;
+    const subscription = Keyboard.addListener("keyboardDidHide", stopEditing);
+    return () => subscription.remove();
+  }, [isEditingText, stopEditing]);
 
   return (
     <>
@@ -82,9 +91,8 @@ export function SourceEditor({
           value={values.sourceText}
           errorMessage={fieldState.error?.message}
           onChangeText={form.enterText}
-          onFocus={() => setIsTextLastFocused(true)}
-          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-          style={{ minHeight: Math.max(MIN_TEXT_HEIGHT, textHeight) }}
+          onFocus={() => setIsEditingText(true)}
+          style={styles.text}
         />
         {belowText}
         <FormTextField
@@ -93,7 +101,7 @@ export function SourceEditor({
           label={t("editor.title")}
           returnKeyType="next"
           submitBehavior="submit"
-          onFocus={() => setIsTextLastFocused(false)}
+          onFocus={() => setIsEditingText(false)}
           onSubmitEditing={() => form.setFocus("author")}
         />
         <FormTextField
@@ -102,20 +110,27 @@ export function SourceEditor({
           label={t("editor.author")}
           autoCapitalize="words"
           returnKeyType="done"
-          onFocus={() => setIsTextLastFocused(false)}
+          onFocus={() => setIsEditingText(false)}
         />
         {belowDetails}
       </ScreenScroll>
       <View style={[styles.dock, { borderColor: colors.hairline }]}>
-        {isKeyboardVisible && (
+        {showsGreekKeys && (
+          <GreekKeys
+            onEdit={applyEdit}
+            trailing={
+              <IconButton icon="keyboardClose" label={t("editor.done")} onPress={stopEditing} />
+            }
+          />
+        )}
+        {isKeyboardVisible && !showsGreekKeys && (
           <Button
             variant="text"
             label={t("editor.done")}
-            onPress={() => Keyboard.dismiss()}
+            onPress={stopEditing}
             style={styles.doneButton}
           />
         )}
-        {isTextLastFocused && values.language === "grc" && <GreekKeys onEdit={applyEdit} />}
         <View style={[styles.actions, isKeyboardVisible && styles.hidden]}>
           <SourceProblemNotice form={form} />
           {actions}
@@ -126,6 +141,7 @@ export function SourceEditor({
 }
 
 const styles = StyleSheet.create({
+  text: { minHeight: 184 },
   dock: { padding: SPACING.xs, borderTopWidth: StyleSheet.hairlineWidth },
   doneButton: { alignSelf: "flex-end" },
   actions: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },

@@ -33,8 +33,9 @@ export function resolveDoubtfulWord(
 ): Transcript {
   const clearDoubt = (word: RecognizedWord): RecognizedWord =>
     pieces.some((piece) => piece.word === word) ? { ...word, isDoubtful: false } : word;
+  const rest = text.slice(span.end);
   return {
-    text: text.slice(0, span.start) + spelling + text.slice(span.end),
+    text: text.slice(0, span.start) + spelling + (spelling === "" ? rest.trimStart() : rest),
     pages: pages.map((page) => ({
       ...page,
       lines: page.lines.map((line) => ({ ...line, words: line.words.map(clearDoubt) })),

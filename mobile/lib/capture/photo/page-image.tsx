@@ -1,7 +1,7 @@
 import type { Box } from "@chiosa/contract";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, View, type ImageStyle } from "react-native";
 import { LIGHT_PALETTE } from "@/lib/theme/palettes";
 import { RADIUS } from "@/lib/theme/theme";
 import type { CapturedPage } from "./captured-page";
@@ -9,26 +9,42 @@ import { usePageImageUri } from "./use-page-images";
 
 type Props = { page: CapturedPage; maxHeight: number; onLinePress?: (lineIndex: number) => void };
 
-function getRelativePosition(box: Box, page: CapturedPage): ViewStyle {
+/** Around the lines, as a fraction of the page's width. */
+const MARGIN_RATIO = 0.03;
+
+/** The part of the photo that has text. Showing only this makes the lines easier to tap. */
+function getTextArea({ lines, width }: CapturedPage): Box {
+  const margin = width * MARGIN_RATIO;
+  const left = Math.min(...lines.map(({ box }) => box.left)) - margin;
+  const top = Math.min(...lines.map(({ box }) => box.top)) - margin;
+  const right = Math.max(...lines.map(({ box }) => box.left + box.width)) + margin;
+  const bottom = Math.max(...lines.map(({ box }) => box.top + box.height)) + margin;
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+function getRelativePosition(box: Box, area: Box): ImageStyle {
   return {
-    left: `${(100 * box.left) / page.width}%`,
-    top: `${(100 * box.top) / page.height}%`,
-    width: `${(100 * box.width) / page.width}%`,
-    height: `${(100 * box.height) / page.height}%`,
+    position: "absolute",
+    left: `${(100 * (box.left - area.left)) / area.width}%`,
+    top: `${(100 * (box.top - area.top)) / area.height}%`,
+    width: `${(100 * box.width) / area.width}%`,
+    height: `${(100 * box.height) / area.height}%`,
   };
 }
 
 /** The photo with its taken lines highlighted. Screen readers use the list of lines instead. */
 export function PageImage({ page, maxHeight, onLinePress }: Props): ReactNode {
   const uri = usePageImageUri(page.fileName);
-  const aspectRatio = page.width / page.height;
+  const area = getTextArea(page);
+  const imageBox = { left: 0, top: 0, width: page.width, height: page.height };
+  const aspectRatio = area.width / area.height;
   const pointerEvents = onLinePress ? "auto" : "none";
   return (
     <View
       aria-hidden
       style={[styles.page, { aspectRatio, maxWidth: maxHeight * aspectRatio, pointerEvents }]}
     >
-      <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={uri} alt="" style={getRelativePosition(imageBox, area)} />
       {page.lines.map((line, index) => (
         <Pressable
           key={index}
@@ -37,7 +53,7 @@ export function PageImage({ page, maxHeight, onLinePress }: Props): ReactNode {
           style={[
             styles.line,
             line.isTaken ? styles.takenLine : styles.omittedLine,
-            getRelativePosition(line.box, page),
+            getRelativePosition(line.box, area),
           ]}
         />
       ))}
@@ -56,8 +72,8 @@ const styles = StyleSheet.create({
     borderColor: LIGHT_PALETTE.hairline,
     backgroundColor: LIGHT_PALETTE.surface,
   },
-  line: { position: "absolute", borderRadius: 2 },
-  takenLine: { backgroundColor: LIGHT_PALETTE.accent, opacity: 0.24 },
+  line: { borderRadius: 2 },
+  takenLine: { backgroundColor: LIGHT_PALETTE.accent, opacity: 0.2 },
   omittedLine: {
     borderWidth: StyleSheet.hairlineWidth,
     borderStyle: "dashed",

@@ -20,7 +20,13 @@ export function ReadingProgress({ photoUri, fraction, onCancel }: Props): ReactN
   return (
     <ScreenScroll>
       <View aria-hidden style={[styles.photo, { backgroundColor: colors.surfaceMuted }]}>
-        <Image source={photoUri} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+        <Image
+          source={photoUri}
+          alt=""
+          contentFit="contain"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <Card>
         <View style={styles.status}>
