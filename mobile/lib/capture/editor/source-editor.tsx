@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/lib/components/button";
 import { FormTextField } from "@/lib/components/form-text-field";
+import { IconButton } from "@/lib/components/icon-button";
 import { Notice } from "@/lib/components/notice";
 import { ScreenScroll } from "@/lib/components/screen";
 import { SegmentedControl } from "@/lib/components/segmented-control";
