@@ -4,9 +4,9 @@ import { createVendorModel } from "@chiosa/server/model/vendor-model";
 import { createServer } from "@chiosa/server/server";
 import { SettingsError } from "@chiosa/server/settings";
 import cors from "@fastify/cors";
-import { MailDev } from "maildev";
 import { addSwitchRoutes, createSwitchableModel } from "./apply-switches";
 import { LOOPBACK_ADDRESS, type DevSettings } from "./dev-settings";
+import { startInbox } from "./inbox";
 import { claimDatabaseIfEmpty, ensureDatabase } from "./local-database";
 import { localReceiptVerifier } from "./local-receipt-verifier";
 import { seedTestLogins } from "./seed-test-logins";
@@ -48,21 +48,14 @@ export async function startDevServer(settings: DevSettings): Promise<DevServer> 
   addSwitchRoutes(app, switches);
   if (hasTestLogins) await seedTestLogins(context.database);
 
-  const inbox = new MailDev({
-    ip: LOOPBACK_ADDRESS,
-    smtp: ports.SMTP_PORT,
-    webIp: LOOPBACK_ADDRESS,
-    web: ports.INBOX_PORT,
-    silent: true,
-  });
-  await inbox.start();
+  const stopInbox = await startInbox(ports);
   await app.listen({ host: settings.server.HOST, port: ports.PORT });
 
   return {
     hasTestLogins,
     async stop() {
       await app.close();
-      await inbox.stop();
+      await stopInbox();
     },
   };
 }
