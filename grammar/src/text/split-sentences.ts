@@ -12,6 +12,8 @@ import { splitWords } from "./split-words";
 
 /** The Greek question mark is typed as a semicolon or as U+037E. A raised dot ends no sentence. */
 const TERMINATOR: Record<Language, RegExp> = { la: /[.!?…]/, grc: /[.!?…;\u037E]/ };
+/** A comma or colon after the terminator: "«Quis es?», inquit". */
+const CONTINUING_PUNCTUATION = /^\D*[,:]/;
 const ELLIPSIS = /…|\. ?\./;
 const CLOSING_MARK = /[»”’"')\]—–]/;
 /** The only terminator belongs to an aside or an omission: "(quis nescit?)", "[...]". */
@@ -43,7 +45,7 @@ function endsSentence(language: Language, gap: Gap, punctuation: string): boolea
   const nextWord = words[index + 1]?.text ?? "";
   const isBeforeCapital = startsWithCapital(nextWord);
 
-  if (/^[^\d\s]*[,:]/.test(punctuation)) return false;
+  if (CONTINUING_PUNCTUATION.test(punctuation)) return false;
   if (BRACKETED_TERMINATOR.test(separator)) return false;
   if (ELLIPSIS.test(punctuation)) return isBeforeCapital;
   if (separator.startsWith(".")) {

@@ -22,6 +22,7 @@ describe("splitWords", () => {
     ["hyphens used as dashes", "dux -ut aiunt- venit", ["dux", "ut", "aiunt", "venit"]],
     ["a soft hyphen", "muni\u00ADverunt", ["muni\u00ADverunt"]],
     ["brackets inside a word", "ca[st]ra e<x>it co(n)sul", ["ca[st]ra", "e<x>it", "co(n)sul"]],
+    ["brackets at the edge of a word", "[ca]stra ca<stra>", ["[ca]stra", "ca<stra>"]],
     ["brackets and daggers around words", "[et] <in> †urbe†", ["et", "in", "urbe"]],
     ["a parenthesis without a space", "venit(ut aiunt)", ["venit", "ut", "aiunt"]],
     ["single quotes", "dixit 'non' et ‘manu’", ["dixit", "non", "et", "manu"]],

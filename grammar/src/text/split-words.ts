@@ -16,14 +16,16 @@ const NOT_AFTER_ELISION = String.raw`(?<![βγδζθκλμνξπστφχψ][\u03
 const LETTER_RUN = `(?:[${LETTERS}][${COMBINING_MARKS}]*)(?:${NOT_AFTER_ELISION}[${LETTERS}][${COMBINING_MARKS}]*)*`;
 /** A hyphen at the end of a line, with the margin line number that may come before or after. */
 const LINE_END_HYPHEN = String.raw`[${HYPHENS}](?:[ \t]+\d+)?[^\S\r\n]*[\r\n\u2028]\s*(?:\d+\s+)?`;
-const EDITORIAL_BRACKETS = String.raw`\[\]<>{}⟨⟩\u2329\u232A\u3008\u3009⟦⟧`;
-/** Parentheses join only when they close in the same word: co(n)sul, but not dixit(ut aiunt). */
-const EXPANSION = String.raw`\(${LETTER_RUN}\)(?:${LETTER_RUN})?`;
-const JOINER = `(?:${LINE_END_HYPHEN}|${FLATTENED_HYPHEN}|[${INVISIBLES}${EDITORIAL_BRACKETS}]+)`;
+const OPENING_BRACKETS = String.raw`\[<{⟨\u2329\u3008⟦`;
+const CLOSING_BRACKETS = String.raw`\]>}⟩\u232A\u3009⟧`;
+/** Letters that an editor supplied: [ca]stra, co(n)sul. "dixit(ut aiunt)" does not match. */
+const SUPPLEMENT = `[(${OPENING_BRACKETS}]${LETTER_RUN}[)${CLOSING_BRACKETS}]`;
+const JOINER = `(?:${LINE_END_HYPHEN}|${FLATTENED_HYPHEN}|[${INVISIBLES}${OPENING_BRACKETS}${CLOSING_BRACKETS}]+)`;
 /** The letter of a page reference, such as 327a, is not a word. */
 const NOT_SECTION_LETTER = String.raw`(?!(?<=\d)[a-e](?![${LETTERS}]))`;
 const WORD_PATTERN = new RegExp(
-  `${NOT_SECTION_LETTER}${LETTER_RUN}(?:${JOINER}${LETTER_RUN}|${EXPANSION})*`,
+  `${NOT_SECTION_LETTER}(?:${SUPPLEMENT})?${LETTER_RUN}` +
+    `(?:${SUPPLEMENT}(?:${LETTER_RUN})?|${JOINER}${LETTER_RUN})*`,
   "g",
 );
 

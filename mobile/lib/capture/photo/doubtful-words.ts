@@ -14,7 +14,10 @@ export function findDoubtfulWords({ pages, text }: Transcript): DoubtfulWord[] {
   const lines = pages.flatMap((page) =>
     page.lines.filter((line) => line.isTaken).map(({ words }) => ({ page, words })),
   );
-  const remainingPieces = lines.flatMap(({ page, words }) => words.map((word) => ({ page, word })));
+  // One piece for each fragment: a recognized word holds a space when the reader split it in two.
+  const remainingPieces = lines.flatMap(({ page, words }) =>
+    words.flatMap((word) => (word.text.match(/\S+/g) ?? []).map(() => ({ page, word }))),
+  );
   if (!remainingPieces.some(({ word }) => word.isDoubtful)) return [];
 
   return locateWords(lines.map(joinRecognizedWords), text).flatMap((locatedWord) => {
