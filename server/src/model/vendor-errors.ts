@@ -1,8 +1,14 @@
 import { APICallError, RetryError, type FinishReason } from "ai";
+import { z } from "zod";
 import { ModelError, type ModelErrorReason } from "./model";
 
 // OpenAI reports exhausted credit as a 429, Anthropic as a 400, and others as a 402.
 const EXHAUSTED_CREDIT_PATTERN = /insufficient_quota|billing_error|credit balance/i;
+
+/** The vendor's free-text message is left out, since it may quote the prompt. */
+const errorCodesSchema = z.object({
+  error: z.object({ type: z.unknown(), code: z.unknown(), param: z.unknown() }).partial(),
+});
 
 export function isCreditExhausted(error: unknown): boolean {
   return (
@@ -18,6 +24,12 @@ function classifyApiError(error: APICallError): ModelErrorReason {
   return error.isRetryable ? "unavailable" : "bad_request";
 }
 
+function describeApiError({ statusCode, data }: APICallError): string {
+  if (statusCode === undefined) return "The model endpoint is unreachable";
+  const codes = errorCodesSchema.safeParse(data).data?.error ?? {};
+  return `The model endpoint answered HTTP ${statusCode} ${JSON.stringify(codes)}`;
+}
+
 /** The SDK's errors hold the request body, so they are never kept as the `cause`. */
 export function toModelError(error: unknown): ModelError {
   if (error instanceof ModelError) return error;
@@ -25,8 +37,7 @@ export function toModelError(error: unknown): ModelError {
   if (!APICallError.isInstance(error)) {
     return new ModelError("interrupted", "The model's stream failed");
   }
-  const outcome = error.statusCode ? `answered HTTP ${error.statusCode}` : "is unreachable";
-  return new ModelError(classifyApiError(error), `The model endpoint ${outcome}`);
+  return new ModelError(classifyApiError(error), describeApiError(error));
 }
 
 /** A refusal and a cut-off answer both arrive as HTTP 200. */

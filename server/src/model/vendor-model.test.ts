@@ -142,7 +142,10 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
     [401, "authentication_error", "bad_request", 1],
   ])("reports a lasting %i %s as %s after %i requests", async (status, type, reason, count) => {
     const { readChunks, requests } = await setUp(provider, [createErrorReply(status, type)]);
-    await expect(readChunks()).rejects.toMatchObject({ reason });
+    await expect(readChunks()).rejects.toMatchObject({
+      reason,
+      message: expect.stringContaining(type),
+    });
     expect(requests).toHaveLength(count);
   });
 
