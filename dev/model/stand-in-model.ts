@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { ModelError, type Model, type ModelRequest } from "@chiosa/server/model/model";
 import { GENERATION_HANDLERS } from "./generation-handlers";
+import { PRACTICE_HANDLERS } from "./practice/practice-handlers";
 import type { TaskHandler } from "./task-handler";
 
 export type ModelSwitches = { timeout: boolean; invalidOutput: boolean };
 
-const TASK_HANDLERS: Record<string, TaskHandler> = { ...GENERATION_HANDLERS };
+const TASK_HANDLERS: Record<string, TaskHandler> = { ...GENERATION_HANDLERS, ...PRACTICE_HANDLERS };
 
 const TIMEOUT_MS = 1500;
 const INVALID_ANSWER = "Ecco l'analisi: {";

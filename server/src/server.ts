@@ -18,6 +18,9 @@ import type { Model } from "./model/model";
 import { createModelScheduler } from "./model/model-scheduler";
 import { addCorrectionRoutes } from "./passages/correction-routes";
 import { addPassageRoutes } from "./passages/passage-routes";
+import { addQuizRoutes } from "./practice/quiz/quiz-routes";
+import { addStudyRoute } from "./practice/study/study-route";
+import { addTutorRoute } from "./practice/tutor/tutor-route";
 import type { ServerSettings } from "./settings";
 import { addSyncRoutes } from "./sync/sync-routes";
 
@@ -66,6 +69,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   addSyncRoutes(router, context);
   addPassageRoutes(router, context, worker);
   addCorrectionRoutes(router, context);
+  addStudyRoute(router, context);
+  addTutorRoute(router, context);
+  addQuizRoutes(router, context);
   addSignInLinkPage(app, settings.APP_VERIFY_URL);
   return { app, context };
 }

@@ -1,10 +1,10 @@
 import { ERROR_STATUS, type ErrorResponse } from "@chiosa/contract";
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isConnectionError } from "../db/connection-error";
 import { ModelError } from "../model/model";
 import { HttpError } from "./http-error";
 
-function toHttpError(error: FastifyError): HttpError {
+function toHttpError(error: Error & { statusCode?: number }): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof ModelError) return new HttpError("model_failed");
   if (error.statusCode === ERROR_STATUS.too_large) return new HttpError("too_large");
@@ -13,13 +13,18 @@ function toHttpError(error: FastifyError): HttpError {
   return new HttpError(isConnectionError(error) ? "unavailable" : "internal");
 }
 
+/** Logs a server-side failure, and returns what the client may know of it. */
+export function reportError(error: Error, logger: FastifyBaseLogger): ErrorResponse {
+  const { code, message } = toHttpError(error);
+  if (ERROR_STATUS[code] >= 500) logger.error({ err: error }, "Request failed");
+  return { code, message };
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message } = toHttpError(error);
-  const status = ERROR_STATUS[code];
-  if (status >= 500) request.log.error({ err: error }, "Request failed");
-  void reply.status(status).send({ code, message } satisfies ErrorResponse);
+  const response = reportError(error, request.log);
+  void reply.status(ERROR_STATUS[response.code]).send(response);
 }
