@@ -1,6 +1,6 @@
 import type { Account, Passage } from "@chiosa/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render } from "@testing-library/react-native";
+import { render, screen, userEvent } from "@testing-library/react-native";
 import { randomUUID } from "expo-crypto";
 import { getNetworkStateAsync } from "expo-network";
 import { getMockContext } from "expo-router/testing-library";
@@ -74,4 +74,8 @@ export async function renderApp({
     </ServicesContext>,
   );
   return { api, services, switches };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name }));
 }

@@ -12,15 +12,21 @@ export function goBack(): void {
   else router.replace("/");
 }
 
-/** A back arrow, with `children` as actions on the right. */
+/** A back arrow, with `children` as actions on the right. `title` is for a screen with no room below. */
 export function TopBar({
+  title,
   onBack = goBack,
   children,
-}: PropsWithChildren<{ onBack?: () => void }>): ReactNode {
+}: PropsWithChildren<{ title?: string; onBack?: () => void }>): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       <IconButton icon="back" label={t("back")} onPress={onBack} />
+      {title ? (
+        <AppText role="heading" variant="heading" style={styles.inlineTitle}>
+          {title}
+        </AppText>
+      ) : null}
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -58,5 +64,6 @@ const styles = StyleSheet.create({
   },
   tabBar: { minHeight: 60, paddingLeft: SPACING.lg },
   actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
+  inlineTitle: { flex: 1 },
   titles: { gap: SPACING.xs },
 });

@@ -9,6 +9,7 @@ import type { ListRowProps } from "@/lib/components/list-row";
 import { OptionSheet } from "@/lib/components/option-sheet";
 import { goBack } from "@/lib/components/top-bar";
 import { getDisplayTitle } from "@/lib/library/display-title";
+import { usePdfOption } from "@/lib/pdf/use-pdf-option";
 import { useIsOnline } from "@/lib/store/use-is-online";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
 import { usePassagePhotos } from "@/lib/store/use-passage-photos";
@@ -27,6 +28,7 @@ export const PassageMenu = memo(function PassageMenu({ passage }: { passage: Pas
   const hasPhotos = usePassagePhotos(id).length > 0;
   const { generate, deletePassage } = usePassageActions();
   const { openTutor } = usePracticeLinks(passage);
+  const pdfOption = usePdfOption(passage);
 
   const options: (ListRowProps | false)[] = [
     hasAnalysis(passage) && {
@@ -35,6 +37,7 @@ export const PassageMenu = memo(function PassageMenu({ passage }: { passage: Pas
       trailing: <PlusBadge />,
       onPress: () => setOverlay("tutor"),
     },
+    hasAnalysis(passage) && pdfOption,
     hasPhotos && {
       icon: "gallery",
       label: t("actions.photo"),
