@@ -72,7 +72,7 @@ export function citeAdjective(record: WhitakerRecord): Citation[] {
     "0.0": record.subtype === "comparative" ? `${first}or, ${first}us` : `${first}mus, -a, -um`,
     "1.1": `${first}us, -a, -um`,
     "1.2": `${first}, ${stem}a, ${stem}um`,
-    "3.1": `${first}, ${stem}is`,
+    "3.1": stem && `${first}, ${stem}is`,
     "3.2": `${first}is, -e`,
     "3.3": `${first}, ${stem}is, ${stem}e`,
     "9.9": `${first}, indecl.`,

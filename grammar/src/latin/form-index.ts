@@ -9,8 +9,9 @@ import { applyTraits } from "./traits";
 /** One way to read a form as a stem of `entry` and an ending. */
 export type Match = { entry: Entry; stem: string; ending: Ending };
 
-export type FormIndex = (surface: string) => Match[];
+type IndexedStem = { entry: Entry; stem: Stem; endings: Map<string, Ending[]> };
 
+const MAX_STEM_LENGTH = 32;
 const NO_ENDING = defineCell("", "-");
 
 const endingIndexes = new WeakMap<EndingTable, Map<string, Ending[]>>();
@@ -43,42 +44,46 @@ function listLexemeStems({ lemma, paradigm, inflection }: Lexeme): Stem[] {
   }));
 }
 
-/** Indexes `entries` by stem. A look-up tries every cut of the form into a stem and an ending. */
-export function createFormIndex(entries: Entry[]): FormIndex {
-  const stemIndex = new Map<
-    string,
-    { entry: Entry; stem: Stem; endings: Map<string, Ending[]> }[]
-  >();
-  let maxStemLength = 0;
+function indexStems(entries: Entry[]): Map<string, IndexedStem[]> {
+  const index = new Map<string, IndexedStem[]>();
   for (const entry of entries) {
     for (const stem of listLexemeStems(entry.lexeme)) {
-      appendValue(stemIndex, createSpellingKey(stem.text), {
-        entry,
-        stem,
-        endings: getEndingIndex(stem.table),
-      });
-      maxStemLength = Math.max(maxStemLength, stem.text.length);
-    }
-  }
-
-  function findKeyMatches(key: string): Match[] {
-    const matches: Match[] = [];
-    for (let length = Math.min(key.length, maxStemLength); length >= 0; length -= 1) {
-      const endingKey = key.slice(length);
-      for (const { entry, stem, endings } of stemIndex.get(key.slice(0, length)) ?? []) {
-        const { inflection } = entry.lexeme;
-        for (const tableEnding of endings.get(endingKey) ?? []) {
-          const ending = inflection ? applyTraits(inflection, stem, tableEnding) : tableEnding;
-          if (ending) matches.push({ entry, stem: stem.text, ending });
-        }
+      const endings = getEndingIndex(stem.table);
+      if (stem.text) {
+        appendValue(index, createSpellingKey(stem.text), { entry, stem, endings });
+        continue;
+      }
+      // Whole forms (est, cuius) get a key each, or every look-up would try all their tables.
+      for (const [form, formEndings] of endings) {
+        appendValue(index, form, { entry, stem, endings: new Map([["", formEndings]]) });
       }
     }
-    return matches;
   }
+  return index;
+}
 
-  // A spelling rule can reach past the stem (ad + sum becomes assum), so the plain key is tried too.
-  return (surface) =>
-    [...new Set([createSpellingKey(surface), createLookupKey("la", surface)])].flatMap(
-      findKeyMatches,
-    );
+function findKeyMatches(index: Map<string, IndexedStem[]>, key: string): Match[] {
+  const matches: Match[] = [];
+  for (let length = Math.min(key.length, MAX_STEM_LENGTH); length > 0; length -= 1) {
+    index.get(key.slice(0, length))?.forEach(({ entry, stem, endings }) => {
+      endings.get(key.slice(length))?.forEach((tableEnding) => {
+        const { inflection } = entry.lexeme;
+        const ending = inflection ? applyTraits(inflection, stem, tableEnding) : tableEnding;
+        if (ending) matches.push({ entry, stem: stem.text, ending });
+      });
+    });
+  }
+  return matches;
+}
+
+/** Indexes `entries` by stem. A look-up tries every cut of the form into a stem and an ending. */
+export function createFormIndex(entries: Entry[]): (surface: string) => Match[] {
+  const index = indexStems(entries);
+  return (surface) => {
+    const spellingKey = createSpellingKey(surface);
+    const plainKey = createLookupKey("la", surface);
+    const matches = findKeyMatches(index, spellingKey);
+    // A spelling rule can reach past the stem: ad + sum becomes assum.
+    return plainKey === spellingKey ? matches : [...matches, ...findKeyMatches(index, plainKey)];
+  };
 }

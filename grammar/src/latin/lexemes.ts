@@ -14,10 +14,9 @@ import { findMatches, isRareEntry } from "./readings";
 function isHeadword({ entry, ending }: Match): boolean {
   const { features } = ending;
   if (features.case) return features.case === "nom" || entry.lexeme.lemma === "sui";
-  return (
-    !features.mood ||
-    (features.mood === "ind" && features.number === "sg" && features.person !== "2")
-  );
+  const { mood, tense, person, number } = features;
+  const isCitedTense = tense === "pres" || tense === "perf";
+  return !mood || (mood === "ind" && isCitedTense && number === "sg" && person !== "2");
 }
 
 function parseClaimedParadigm({ pos, paradigm }: WordClaim): Inflection | undefined {

@@ -31,8 +31,8 @@ function appendSuffix(table: EndingTable, suffix: string): EndingTable {
 
 function expandPerfect(perfect: Stem, presentStem: string | undefined): Stem[] {
   if (perfect.text.endsWith("i")) return [{ ...perfect, table: PERFECT_IN_II }];
-  // The v of cavi and movi belongs to the root and does not drop.
-  if (!/[aeio]v$/.test(perfect.text) || perfect.text === presentStem) return [perfect];
+  // The v of pavi and movi belongs to the root and does not drop.
+  if (!/(..a|[eio])v$/.test(perfect.text) || perfect.text === presentStem) return [perfect];
   const table = perfect.text.endsWith("iv") ? SYNCOPATED_PERFECT_IN_IVI : SYNCOPATED_PERFECT;
   return [perfect, { ...perfect, text: perfect.text.slice(0, -1), table }];
 }

@@ -18,7 +18,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/uol(?=[gnpt])/, "uul"],
   [/uo(?=r[st]|st[er])/, "ue"],
   [/^lub(?=[eiu])/, "lib"],
-  [/uo(?=m$|nt$|ntur$)/, "uu"],
+  [/(?<=[qrli]|no)uo(?=m$|nt$|ntur$)/, "uu"],
   [
     /(iss|err|ess|max|opt|prox|min|plur|ult|int|inf|aest|exist|finit|marit|legit|lacr)um(?=[aeiou])/,
     "$1im",
