@@ -18,7 +18,7 @@ const FUNCTION_CASES: Partial<Record<LogicalFunction, Case[]>> = {
 export function createGovernmentRules(engine: LanguageEngine): SyntaxRule[] {
   const constrainPreposition: SyntaxRule = (claim, index, claims) => {
     const head = findHead(claims, index);
-    const cases = head && claim.pos === "prep" && engine.getGovernedCases(claim);
+    const cases = head && claim.pos === "prep" && engine.getGovernedCases(claim, head.claim);
     return cases ? [createCaseConstraint("preposition", head.index, cases, index)] : [];
   };
 

@@ -55,7 +55,7 @@ export type LanguageEngine = {
   checkForm: (claim: WordClaim) => FormCheck;
 
   /** Undefined for an unknown preposition. */
-  getGovernedCases: (preposition: WordClaim) => readonly Case[] | undefined;
+  getGovernedCases: (preposition: WordClaim, object: WordClaim) => readonly Case[] | undefined;
   /** The finite moods that a subordinating conjunction takes; undefined when it takes any. */
   getGovernedMoods: (conjunction: WordClaim) => readonly Mood[] | undefined;
   /** The cases that express a function without a preposition. Unlisted functions take any case. */

@@ -1,5 +1,6 @@
 // The entries that a claim's lemma stands for: from the lexicon, its paradigm, or a guess.
 import type { PartOfSpeech } from "../codes";
+import { createLookupKey } from "../text/lookup-key";
 import type { Inflection, Lexeme, WordClaim } from "../types";
 import { addAccentMark, countSyllables, getAccentPosition, removeAccent } from "./accent";
 import type { Spelling } from "./elision";
@@ -10,7 +11,7 @@ import { guessAdjectiveInflections, guessNounInflections } from "./paradigm/gues
 import { guessVerbInflections } from "./paradigm/guess-verb";
 import { parseModelParadigm } from "./paradigm/model-paradigm";
 import { searchLexicon } from "./readings";
-import { ACUTE, dropLetters, getLetters } from "./spelling";
+import { ACUTE, decompose, dropLetters, getLetters } from "./spelling";
 import { createWordKey } from "./word-key";
 
 /** Grammars draw the lines within each group differently, so any label of it is accepted. */
@@ -83,7 +84,7 @@ function listAdjectiveLemmas(adverb: string): string[] {
 
 /** The matches of `spellings` under every regular inflection that the claimed lemma may have. */
 export function matchGuessedEntries(claim: WordClaim, spellings: Spelling[]): Match[] {
-  const lemma = createWordKey(claim.lemma);
+  const lemma = decompose(createLookupKey("grc", claim.lemma));
   const lexeme = createClaimedLexeme(claim);
   const createEntries = (inflections: Inflection[]): Entry[] =>
     inflections.map((inflection) => createEntry(lexeme, inflection));

@@ -12,6 +12,8 @@ import { foldSpelling } from "./word-key";
 export type Entry = {
   lexeme: Lexeme;
   traits: string[];
+  /** Other lemmas under which dictionaries list these forms. */
+  aliases: string[];
   /** `letters` are those of the stem, or of the whole form in a series of one cell. */
   stems: { letters: string; series: FormSeries }[];
 };
@@ -28,13 +30,13 @@ export type Match = {
   precision: number;
 };
 
-export function createEntry(lexeme: Lexeme, inflection: Inflection): Entry {
+export function createEntry(lexeme: Lexeme, inflection: Inflection, aliases: string[] = []): Entry {
   const stems = buildSeries(inflection).map((series) => {
     const { stem, endings } = series;
     const text = endings.length === 1 ? stem + endings[0]?.text : stem;
     return { letters: getLetters(foldSpelling(text)), series };
   });
-  return { lexeme, traits: inflection.traits, stems };
+  return { lexeme, traits: inflection.traits, aliases, stems };
 }
 
 const indexByEndings = new WeakMap<Ending[], Map<string, Ending[]>>();

@@ -14,8 +14,9 @@ import {
   isCellReplaced,
 } from "./form-series";
 import { buildNominalSeries, isNominalPatternId } from "./nominal-series";
+import { parsePrefixSplit } from "./prefixes";
 import { capitalize, compose, getLetters, removeLengthMarks } from "./spelling";
-import { buildVerbSeries, createIrregularVerbSeries, getPrefixes } from "./verb-series";
+import { buildVerbSeries, createIrregularVerbSeries } from "./verb-series";
 
 // Besides stems and principal parts, `Inflection.stems` holds rows of whole forms: "=voc sg"
 // replaces the regular forms of its cells, and "+gen sg" adds to them.
@@ -60,7 +61,7 @@ export function buildSeries(inflection: Inflection): FormSeries[] {
     series.features.degree === undefined ? { ...series, replacedCells } : series;
 
   if (pattern.startsWith("verb_")) {
-    const prefixes = getPrefixes(inflection);
+    const { prefixes } = parsePrefixSplit(stems);
     return [
       ...buildVerbSeries(inflection).map(markReplaced),
       ...listWholeForms(inflection).map((form) => createIrregularVerbSeries(form, prefixes)),

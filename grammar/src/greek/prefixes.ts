@@ -1,5 +1,5 @@
 // Verbal prefixes, on decomposed words (see spelling.ts).
-import { joinParts, startsWithVowel } from "./spelling";
+import { compose, decompose, joinParts, startsWithVowel } from "./spelling";
 
 /** Each prefix, with every spelling that `attachPrefix` can give it. */
 const PREFIX_SPELLINGS: [prefix: string, spellings: string[]][] = [
@@ -86,17 +86,33 @@ export function listPrefixSplits(word: string): PrefixSplit[] {
   return splits;
 }
 
-/** Splits off as many of `prefixes` as the unaccented `word` has: ἀποθνῄσκω loses it in τέθνηκα. */
-export function detachPrefixes(prefixes: string[], word: string): PrefixSplit {
-  let base = word;
-  for (const [index, prefix] of prefixes.entries()) {
-    const nextIsRough = prefixes[index + 1]?.startsWith("h") ?? false;
-    const split = splitFirstPrefix(base).find(
-      (candidate) =>
-        candidate.prefixes[0] === prefix && (!nextIsRough || candidate.base.startsWith("h")),
-    );
-    if (split === undefined) return { prefixes: prefixes.slice(0, index), base };
-    base = split.base;
-  }
-  return { prefixes, base };
+/**
+ * Splits off as many of the prefixes of `verb` as its unaccented `form` has: ἀποθνῄσκω has none in
+ * τέθνηκα. The base of `verb` tells παρ-άγω from παρα-γράφω.
+ */
+export function detachPrefixes(verb: PrefixSplit, form: string): PrefixSplit {
+  const wholeForm = { prefixes: [], base: form };
+  if (verb.prefixes.length === 0) return wholeForm;
+  const splits = listPrefixSplits(form).filter(({ prefixes }) =>
+    prefixes.every((prefix, index) => prefix === verb.prefixes[index]),
+  );
+  const prefixCount = splits.at(-1)?.prefixes.length;
+  const longest = splits.filter(({ prefixes }) => prefixes.length === prefixCount);
+  const hasVowelBase = startsWithVowel(verb.base);
+  return (
+    longest.find(({ base }) => startsWithVowel(base) === hasVowelBase) ?? longest[0] ?? wholeForm
+  );
+}
+
+/** How `Inflection.stems` stores a split of the present. */
+export function formatPrefixSplit({ prefixes, base }: PrefixSplit): Record<string, string> {
+  if (prefixes.length === 0) return {};
+  return { prefixes: prefixes.map(compose).join(" "), base: compose(base) };
+}
+
+export function parsePrefixSplit(stems: Record<string, string>): PrefixSplit {
+  return {
+    prefixes: stems.prefixes?.split(" ").map(decompose) ?? [],
+    base: decompose(stems.base ?? stems.present?.split("/")[0] ?? ""),
+  };
 }

@@ -5,7 +5,7 @@ import * as aorists from "./endings/aorists";
 import * as perfects from "./endings/perfects";
 import * as presents from "./endings/presents";
 import type { Conjugation } from "./endings/presents";
-import { detachPrefixes } from "./prefixes";
+import { detachPrefixes, type PrefixSplit } from "./prefixes";
 import { CIRCUMFLEX, decompose, dropLetters, getLetters } from "./spelling";
 
 /** `pattern` is tested on bare letters, and its first group captures the ending. */
@@ -100,7 +100,7 @@ export function listPerfectMiddleRules(present: string): PartRule[] {
  */
 export function parsePrincipalPart(
   cell: string | undefined,
-  verbPrefixes: string[],
+  verbSplit: PrefixSplit,
   getRules: (form: string) => PartRule[],
 ): PrincipalPart[] {
   return parseVariants(cell).flatMap(({ text, isRare }) => {
@@ -110,7 +110,7 @@ export function parsePrincipalPart(
       const ending = pattern.exec(letters)?.[1];
       if (ending === undefined) continue;
       const stem = dropLetters(removeAccent(form), ending.length);
-      const { prefixes, base } = detachPrefixes(verbPrefixes, stem);
+      const { prefixes, base } = detachPrefixes(verbSplit, stem);
       const isMiddle = /μαι|μην/.test(ending);
       return { prefixes, stem: base, unaugmentedStem: givenStem, conjugation, isMiddle, isRare };
     }

@@ -5,11 +5,14 @@ import { findHead } from "../check/tree";
 import type { Features } from "../codes";
 import type { Reading, WordClaim } from "../types";
 import { findKnownEntries } from "./claimed-entries";
+import { createWordKey } from "./word-key";
 
 const GOVERNED_CASES: Case[] = ["gen", "dat", "acc"];
 
-const CONJUNCTIONS_WITH_AN = ["ἐάν", "ἤν", "ἐάνπερ", "ὅταν", "ὁπόταν", "ἐπειδάν", "ἐπάν"];
+const CONJUNCTIONS_WITH_AN = ["ἐάν", "ἤν", "ἄν", "ἐάνπερ", "ὅταν", "ὁπόταν", "ἐπειδάν", "ἐπάν"];
 const CONJUNCTIONS_WITHOUT_SUBJUNCTIVE = ["ὅτε", "ὁπότε", "ἐπεί", "ἐπειδή", "διότι", "εἴπερ"];
+
+const HOUSE_OWNERS = ["ᾍδης", "διδάσκαλος"].map(createWordKey);
 
 const COLLECTIVES = [
   ...["πλῆθος", "ὄχλος", "δῆμος", "λαός", "πόλις", "βουλή", "μέρος"],
@@ -17,10 +20,15 @@ const COLLECTIVES = [
 ];
 
 /** Reads the cases off the preposition's paradigm: "διά + gen. o acc.". */
-export function getGovernedCases(preposition: WordClaim): Case[] | undefined {
+export function getGovernedCases(preposition: WordClaim, object: WordClaim): Case[] | undefined {
   const [entry] = findKnownEntries(preposition);
   if (entry?.lexeme.pos !== "prep") return undefined;
-  return GOVERNED_CASES.filter((governedCase) => entry.lexeme.paradigm.includes(governedCase));
+  const cases = GOVERNED_CASES.filter((name) => entry.lexeme.paradigm.includes(name));
+  // "House" is understood in εἰς Ἅιδου and ἐν διδασκάλου.
+  const omitsHouse =
+    ["εἰς", "ἐν"].includes(entry.lexeme.lemma) &&
+    HOUSE_OWNERS.includes(createWordKey(object.lemma));
+  return omitsHouse ? [...cases, "gen"] : cases;
 }
 
 export function getGovernedMoods({ lemma }: WordClaim): Mood[] | undefined {
@@ -71,10 +79,10 @@ function isPastIndicative({ mood, tense }: Features): boolean {
   return mood === "ind" && tense !== "pres" && tense !== "perf" && tense !== "fut";
 }
 
-/** The indicative after ἵνα, and with ἄν, is unreal and so has a past tense. */
-const constrainModalVerb: SyntaxRule = (claim, index, claims) => {
+/** A purpose clause has the indicative only when it is unreal, and so in a past tense. */
+const constrainPurposeClause: SyntaxRule = (claim, index, claims) => {
   const head = findHead(claims, index);
-  if (!head || (claim.lemma !== "ἵνα" && claim.lemma !== "ἄν")) return [];
+  if (!head || claim.lemma !== "ἵνα") return [];
   return [
     {
       rule: "conjunction",
@@ -93,7 +101,7 @@ const constrainAddress: SyntaxRule = (claim, index, claims) => {
 };
 
 export const SYNTAX_RULES: SyntaxRule[] = [
-  constrainModalVerb,
+  constrainPurposeClause,
   constrainAddress,
   createRelativeRule(["ὅς", "ὅσπερ"]),
   createPersonRule({ ἐγώ: "1", ἔγωγε: "1", ἡμεῖς: "1", σύ: "2", ὑμεῖς: "2" }),

@@ -5,7 +5,7 @@ import { listAugmentedStems, removeAugment } from "./augment";
 import { type Ending, type EndingTable, getEndings, parseVariants } from "./ending-table";
 import { createWholeFormSeries, type FormSeries } from "./form-series";
 import { declineStem } from "./nominal-series";
-import { attachPrefixes } from "./prefixes";
+import { attachPrefixes, parsePrefixSplit, type PrefixSplit } from "./prefixes";
 import {
   AORIST_RULES,
   listPerfectMiddleRules,
@@ -22,17 +22,13 @@ import { ACUTE, decompose, dropLetters, IOTA_SUBSCRIPT } from "./spelling";
 type Tense = FeatureValue<"tense">;
 
 type Verb = Inflection & {
-  prefixes: string[];
+  split: PrefixSplit;
   presents: PrincipalPart[];
   futures: PrincipalPart[];
 };
 
 const IMPERFECT_ENDING = /(ουμην|[αεουω]μην|ουν|[οωηυ]ν)$/;
 const PLUPERFECT_ENDING = /(ειν)$/;
-
-export function getPrefixes({ stems }: Inflection): string[] {
-  return stems.prefixes?.split(" ").map(decompose) ?? [];
-}
 
 function createSeries(
   part: PrincipalPart,
@@ -75,7 +71,7 @@ function replaceStem(part: PrincipalPart, stems: string[]): PrincipalPart[] {
   return stems.map((stem, index) => ({ ...part, stem, isRare: part.isRare || index > 0 }));
 }
 
-function buildPresentSystem({ stems, traits, prefixes, presents }: Verb): FormSeries[] {
+function buildPresentSystem({ stems, traits, split, presents }: Verb): FormSeries[] {
   const hasMiddle =
     traits.includes("middle") ||
     traits.includes("passive") ||
@@ -83,7 +79,7 @@ function buildPresentSystem({ stems, traits, prefixes, presents }: Verb): FormSe
   return presents.flatMap((present, index) => {
     const imperfects =
       stems.imperfect !== undefined && index === 0
-        ? parsePrincipalPart(stems.imperfect, prefixes, () => [
+        ? parsePrincipalPart(stems.imperfect, split, () => [
             [IMPERFECT_ENDING, present.conjugation],
           ])
         : replaceStem(
@@ -106,7 +102,7 @@ function unaugmentPart(part: PrincipalPart, { presents, futures }: Verb): Princi
 
 function buildFutureAndAorist(verb: Verb): FormSeries[] {
   const hasMiddle = verb.traits.includes("middle");
-  const aorists = parsePrincipalPart(verb.stems.aorist, verb.prefixes, () => AORIST_RULES);
+  const aorists = parsePrincipalPart(verb.stems.aorist, verb.split, () => AORIST_RULES);
   return [
     ...verb.futures.flatMap((part) => conjugatePart(part, "fut", { isPast: false, hasMiddle })),
     ...aorists.flatMap((part) => conjugatePart(part, "aor", { isPast: true, hasMiddle })),
@@ -121,19 +117,19 @@ function listPluperfectStems(stem: string): string[] {
   return /^h?[εηιυω]/.test(stem) ? [stem] : [...listAugmentedStems(stem), stem];
 }
 
-function buildPerfectSystem({ stems, traits, prefixes }: Verb): FormSeries[] {
+function buildPerfectSystem({ stems, traits, split }: Verb): FormSeries[] {
   const middleRules = listPerfectMiddleRules(
     decompose(parseVariants(stems.present)[0]?.text ?? ""),
   );
-  const actives = parsePrincipalPart(stems.perfect, prefixes, () => PERFECT_RULES);
+  const actives = parsePrincipalPart(stems.perfect, split, () => PERFECT_RULES);
   const others = [
-    ...parsePrincipalPart(stems.rootPerfect, prefixes, () => PERFECT_RULES),
-    ...parsePrincipalPart(stems.perfectMiddle, prefixes, () => middleRules),
+    ...parsePrincipalPart(stems.rootPerfect, split, () => PERFECT_RULES),
+    ...parsePrincipalPart(stems.perfectMiddle, split, () => middleRules),
   ];
   return [...actives, ...others].flatMap((perfect) => {
     const pluperfects =
       stems.pluperfect !== undefined && perfect === actives[0]
-        ? parsePrincipalPart(stems.pluperfect, prefixes, () => [
+        ? parsePrincipalPart(stems.pluperfect, split, () => [
             [PLUPERFECT_ENDING, perfect.conjugation],
           ])
         : replaceStem(perfect, listPluperfectStems(perfect.stem));
@@ -172,7 +168,7 @@ function buildPassiveSystem(verb: Verb): FormSeries[] {
   const aorist = { tense: "aor", voice: "pass" } as const;
   const future = { tense: "fut", voice: "pass" } as const;
   const isDeponent = verb.presents[0]?.isMiddle ?? false;
-  const passives = parsePrincipalPart(verb.stems.passive, verb.prefixes, () => PASSIVE_RULES);
+  const passives = parsePrincipalPart(verb.stems.passive, verb.split, () => PASSIVE_RULES);
   const unaugmentedParts = passives.flatMap((part) => unaugmentPart(part, verb));
   return [
     ...passives.flatMap((part) => createSeries(part, part.conjugation.pastActive, aorist)),
@@ -210,17 +206,17 @@ function buildVerbalAdjectives({ stems, traits }: Verb, passives: PrincipalPart[
 /** The forms that follow from a verb's principal parts. */
 export function buildVerbSeries(inflection: Inflection): FormSeries[] {
   const { pattern, stems } = inflection;
-  const prefixes = getPrefixes(inflection);
+  const split = parsePrefixSplit(stems);
   const lemma = decompose(parseVariants(stems.present)[0]?.text ?? "");
   const lemmaRule = PRESENT_RULES[pattern];
-  const presents = parsePrincipalPart(stems.present, prefixes, (form) => {
+  const presents = parsePrincipalPart(stems.present, split, (form) => {
     if (form !== lemma) return Object.values(PRESENT_RULES);
     return lemmaRule ? [lemmaRule] : [];
   });
-  const futures = parsePrincipalPart(stems.future, prefixes, (form) => [
+  const futures = parsePrincipalPart(stems.future, split, (form) => [
     selectFutureRule(form, lemma),
   ]);
-  const verb = { ...inflection, prefixes, presents, futures };
+  const verb = { ...inflection, split, presents, futures };
   return [
     ...buildPresentSystem(verb),
     ...buildFutureAndAorist(verb),

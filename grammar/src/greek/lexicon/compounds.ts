@@ -2,14 +2,14 @@ import type { Lexeme } from "../../types";
 import { removeAccent } from "../accent";
 import { memoizeBounded } from "../bounded-cache";
 import type { Spelling } from "../elision";
-import { createEntry, type Entry, matchEntry } from "../entry";
+import { appendToIndex, createEntry, type Entry, matchEntry } from "../entry";
 import { createCompoundVerb } from "../paradigm/compound-verb";
 import { formatVerbParadigm } from "../paradigm/verb-paradigm";
 import { attachPrefixes, listPrefixSplits, type PrefixSplit } from "../prefixes";
 import { getLetters } from "../spelling";
 import { createWordKey, foldSpelling } from "../word-key";
 import { COMPOUND_VERBS } from "./compound-verbs";
-import { findEntriesByStem } from "./lexicon";
+import { findEntriesByStem, listEntries } from "./lexicon";
 import { getHeadword } from "./lexicon-line";
 
 const LISTED_COMPOUNDS = new Set(COMPOUND_VERBS.trim().split(/\s+/));
@@ -23,13 +23,20 @@ function listKeySplits(key: string): PrefixSplit[] {
   return listPrefixSplits(removeKeyAccent(key).replace(/προ([ιυ])/, "προ$1\u0308"));
 }
 
-function findBaseVerbs(letters: string): Entry[] {
-  return findEntriesByStem(letters).filter(
-    ({ lexeme, traits }) => lexeme.pos === "verb" && !traits.includes("impersonal"),
-  );
+function isBaseVerb({ lexeme, traits }: Entry): boolean {
+  return lexeme.pos === "verb" && !traits.includes("impersonal");
 }
 
-const getUnaccentedKey = memoizeBounded((lemma) => removeKeyAccent(createWordKey(lemma)));
+function createUnaccentedKey(lemma: string): string {
+  return removeKeyAccent(createWordKey(lemma));
+}
+
+const BASE_VERBS_BY_LEMMA = new Map<string, Entry[]>();
+for (const verb of listEntries().filter(isBaseVerb)) {
+  for (const lemma of [verb.lexeme.lemma, ...verb.aliases]) {
+    appendToIndex(BASE_VERBS_BY_LEMMA, createUnaccentedKey(lemma), verb);
+  }
+}
 
 /** An unlisted compound may lack some of its base's parts, so its paradigm counts as generated. */
 function createCompoundEntry(prefixes: string[], base: Entry): Entry[] {
@@ -44,9 +51,7 @@ function createCompoundEntry(prefixes: string[], base: Entry): Entry[] {
 
 const deriveCompounds = memoizeBounded((unaccentedKey): Entry[] => {
   for (const { prefixes, base } of listKeySplits(unaccentedKey)) {
-    const verbs = findBaseVerbs(getLetters(base)).filter(
-      ({ lexeme }) => getUnaccentedKey(lexeme.lemma) === foldSpelling(base),
-    );
+    const verbs = BASE_VERBS_BY_LEMMA.get(foldSpelling(base)) ?? [];
     // With no prefixes, the lemma has an entry of its own.
     if (verbs.length > 0 && prefixes.length === 0) return [];
     if (verbs.length > 0) return verbs.flatMap((verb) => createCompoundEntry(prefixes, verb));
@@ -65,9 +70,9 @@ export function findCompoundsByForm(spelling: Spelling): Entry[] {
     .slice(1)
     .flatMap(({ prefixes, base }) => {
       const baseSpelling = { key: base, letters: getLetters(base) };
-      return findBaseVerbs(baseSpelling.letters)
-        .filter((verb) => matchEntry(verb, baseSpelling).length > 0)
-        .map(({ lexeme }) => attachPrefixes(prefixes, getUnaccentedKey(lexeme.lemma)));
+      return findEntriesByStem(baseSpelling.letters)
+        .filter((verb) => isBaseVerb(verb) && matchEntry(verb, baseSpelling).length > 0)
+        .map(({ lexeme }) => attachPrefixes(prefixes, createUnaccentedKey(lexeme.lemma)));
     });
   return [...new Set(lemmaKeys)].flatMap(findCompoundsByLemma);
 }

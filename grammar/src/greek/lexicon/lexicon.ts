@@ -50,9 +50,9 @@ function buildLexicon(): Lexicon {
     entriesByLemma: new Map(),
     entriesByStem: new Map(),
   };
-  const addEntry = (entry: Entry, aliases: string[]): void => {
+  const addEntry = (entry: Entry): void => {
     lexicon.ranks.set(entry, lexicon.ranks.size);
-    for (const lemma of [entry.lexeme.lemma, ...aliases]) {
+    for (const lemma of [entry.lexeme.lemma, ...entry.aliases]) {
       appendToIndex(lexicon.entriesByLemma, createWordKey(lemma), entry);
     }
     for (const { letters } of entry.stems) appendToIndex(lexicon.entriesByStem, letters, entry);
@@ -60,40 +60,36 @@ function buildLexicon(): Lexicon {
   for (const section of SECTIONS) {
     for (const line of splitLines(section.text)) {
       const { lexeme, inflection, aliases } = parseLexiconLine(line, section);
-      const entry = createEntry(lexeme, inflection);
-      addEntry(entry, aliases);
+      const entry = createEntry(lexeme, inflection, aliases);
+      addEntry(entry);
       const adverb = lexeme.pos === "adj" ? createAdverbEntry(entry) : undefined;
       if (adverb && !lexicon.entriesByLemma.has(createWordKey(adverb.lexeme.lemma))) {
-        addEntry(adverb, []);
+        addEntry(adverb);
       }
     }
   }
   return lexicon;
 }
 
-let lexicon: Lexicon | undefined;
-
-function getLexicon(): Lexicon {
-  return (lexicon ??= buildLexicon());
-}
+const LEXICON = buildLexicon();
 
 export function listEntries(): Entry[] {
-  return [...getLexicon().ranks.keys()];
+  return [...LEXICON.ranks.keys()];
 }
 
 /** Lower is likelier. A derived compound ranks after every entry. */
 export function getEntryRank(entry: Entry): number {
-  const { ranks } = getLexicon();
+  const { ranks } = LEXICON;
   return ranks.get(entry) ?? ranks.size;
 }
 
 export function findEntriesByLemma(lemmaKey: string): Entry[] {
-  return getLexicon().entriesByLemma.get(lemmaKey) ?? [];
+  return LEXICON.entriesByLemma.get(lemmaKey) ?? [];
 }
 
 /** The entries that have a stem with which `letters` begin. */
 export function findEntriesByStem(letters: string): Entry[] {
-  const { entriesByStem } = getLexicon();
+  const { entriesByStem } = LEXICON;
   const entries = new Set<Entry>();
   for (let length = 0; length <= letters.length; length += 1) {
     for (const entry of entriesByStem.get(letters.slice(0, length)) ?? []) entries.add(entry);

@@ -1,9 +1,8 @@
 import type { Inflection } from "../../types";
 import { placeAccent, removeAccent } from "../accent";
 import { parseVariants } from "../ending-table";
-import { attachPrefixes } from "../prefixes";
+import { attachPrefixes, formatPrefixSplit, parsePrefixSplit } from "../prefixes";
 import { compose, decompose } from "../spelling";
-import { getPrefixes } from "../verb-series";
 import { PART_NAMES } from "./verb-paradigm";
 
 const PREFIXED_KEYS = [...PART_NAMES, "imperfect", "pluperfect", "rootPerfect", "verbalAdjective"];
@@ -28,6 +27,7 @@ export function createCompoundVerb(prefixes: string[], base: Inflection): Inflec
         PREFIXED_KEYS.includes(key) ? attachToCell(prefixes, cell, key === "present") : cell,
       ] as const,
   );
-  const allPrefixes = [...prefixes, ...getPrefixes(base)].map(compose).join(" ");
-  return { ...base, stems: { ...Object.fromEntries(stems), prefixes: allPrefixes } };
+  const split = parsePrefixSplit(base.stems);
+  const compoundSplit = { ...split, prefixes: [...prefixes, ...split.prefixes] };
+  return { ...base, stems: { ...Object.fromEntries(stems), ...formatPrefixSplit(compoundSplit) } };
 }

@@ -1,7 +1,7 @@
 import type { Inflection } from "../../types";
 import { listAugmentedStems, listReduplicatedStems } from "../augment";
 import { parseVariants } from "../ending-table";
-import { attachPrefixes, type PrefixSplit } from "../prefixes";
+import { attachPrefixes, formatPrefixSplit, type PrefixSplit } from "../prefixes";
 import { decompose, dropLetters, getLetters } from "../spelling";
 import { findPresentPattern, listPresentSplits } from "./verb-paradigm";
 
@@ -77,12 +77,13 @@ export function guessPrincipalParts({ prefixes, base }: PrefixSplit): Record<str
 
 /** One inflection for each place where the augment of the decomposed `lemma` may stand. */
 export function guessVerbInflections(lemma: string): Inflection[] {
-  const splits = listPresentSplits(lemma);
-  const splitsByPrefixes = new Map(splits.map((split) => [split.prefixes.join(" "), split]));
-  return [...splitsByPrefixes].reverse().flatMap(([prefixes, split]) => {
+  // A prefix hides the breathing of its base, so splits that differ only in that are the same.
+  const splits = new Map(listPresentSplits(lemma).map((split) => [getLetters(split.base), split]));
+  const shortestBaseFirst = [...splits].sort(([first], [second]) => first.length - second.length);
+  return shortestBaseFirst.flatMap(([, split]) => {
     const pattern = findPresentPattern(split.base);
     if (pattern === undefined) return [];
-    const stems = { present: lemma, ...guessPrincipalParts(split), ...(prefixes && { prefixes }) };
+    const stems = { present: lemma, ...guessPrincipalParts(split), ...formatPrefixSplit(split) };
     return { pattern, stems, traits: ["middle"] };
   });
 }

@@ -2,16 +2,9 @@ import type { Inflection } from "../../types";
 import { listNuclei, removeAccent } from "../accent";
 import { listAugmentedStems } from "../augment";
 import { parseVariants } from "../ending-table";
-import { detachPrefixes, listPrefixSplits, type PrefixSplit } from "../prefixes";
+import { detachPrefixes, formatPrefixSplit, listPrefixSplits, type PrefixSplit } from "../prefixes";
 import { PRESENT_RULES } from "../principal-parts";
-import {
-  CIRCUMFLEX,
-  compose,
-  decompose,
-  getLetters,
-  removeLengthMarks,
-  startsWithVowel,
-} from "../spelling";
+import { CIRCUMFLEX, decompose, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
 
 /** The keys of `Inflection.stems` that a citation shows, in school order. */
 export const PART_NAMES = [
@@ -82,7 +75,7 @@ function findPrefixSplit(present: string, pastForm: string): PrefixSplit | undef
     .reverse()
     .find(({ prefixes, base }) => {
       if (prefixes.length === 0) return true;
-      const past = detachPrefixes(prefixes, removeAccent(pastForm));
+      const past = detachPrefixes({ prefixes, base }, removeAccent(pastForm));
       if (past.prefixes.length < prefixes.length) return false;
       if (!startsWithVowel(base)) return /^h?[εη]/.test(past.base);
       const augments = listAugmentedStems(base).map(getFirstVowel);
@@ -108,7 +101,7 @@ export function parseVerbParadigm(citation: string, imperfect?: string): Inflect
   const isAugmentUnknown = pastForm === "" && listPresentSplits(present).length > 1;
   return {
     pattern: findPresentPattern(base) ?? "verb_defective",
-    stems: { ...parts, ...(prefixes.length > 0 && { prefixes: prefixes.map(compose).join(" ") }) },
+    stems: { ...parts, ...formatPrefixSplit({ prefixes, base }) },
     traits: isAugmentUnknown ? ["unknown_augment"] : [],
   };
 }
