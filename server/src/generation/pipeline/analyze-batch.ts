@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { getVocabularyKey, type Token } from "@chiosa/contract";
 import type { SourceToken } from "@chiosa/grammar";
 import { checkWords } from "./check-words";
+import { reconcileCompoundForms } from "./compound-forms";
 import { getElement } from "./get-element";
 import { repairWords } from "./repair-words";
 import { requestStructures } from "./request-structures";
@@ -29,15 +30,17 @@ function buildToken(sourceToken: SourceToken, { claim, check }: CheckedWord): To
 }
 
 function buildAnalyzedSentence(
-  { index, original, translation, tokens, words }: CheckedSentence,
+  { index, original, translation, tokens: sourceTokens, words }: CheckedSentence,
   structure: SentenceStructure,
 ): AnalyzedSentence {
   const lexemeByKey = new Map(
     words.map(({ check }) => [getVocabularyKey(check.lexeme), check.lexeme]),
   );
+  const tokens = words.map((word) => buildToken(getElement(sourceTokens, word.claim.index), word));
   const analysis = {
-    tokens: words.map((word) => buildToken(getElement(tokens, word.claim.index), word)),
+    tokens,
     ...structure,
+    compoundForms: reconcileCompoundForms(structure.compoundForms, tokens),
     lexemes: [...lexemeByKey.values()],
   };
   return { index, original, translation, analysis };

@@ -3,9 +3,9 @@ import { buildIntroduction } from "./shared-prompt";
 
 const LANGUAGE_RULES: Record<Language, string> = {
   la: `- Sciogli ablativi assoluti, cum narrativi, participi e infinitive secondo il loro valore, rispettando anteriorità, contemporaneità e posteriorità. Il perfetto narrativo è un passato remoto.
-- Guardati dai falsi amici (virtus "valore", copiae "truppe", fortuna "sorte") e dai ai nomi propri la forma italiana d'uso (Annibale, gli Elvezi).`,
+- Guardati dai falsi amici (virtus "valore", copiae "truppe", fortuna "sorte") e usa per i nomi propri la forma italiana corrente (Annibale, gli Elvezi).`,
   grc: `- Sciogli genitivi assoluti, participi e infinitive secondo il loro valore; rispetta l'aspetto, la diatesi e il valore di ἄν. L'aoristo narrativo è un passato remoto.
-- Rendi le particelle solo dove l'italiano le richiede e dai ai nomi propri la forma italiana d'uso (Ciro, gli Spartani).`,
+- Rendi le particelle solo dove l'italiano le richiede e usa per i nomi propri la forma italiana corrente (Ciro, gli Spartani).`,
 };
 
 export function buildTranslationPrompt(language: Language): string {
