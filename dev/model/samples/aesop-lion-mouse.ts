@@ -5,7 +5,7 @@ export const AESOP_LION_MOUSE: SampleNotation[] = [
     translation: "Mentre un leone dormiva, un topo gli corse sul corpo.",
     words: `
       1 | Λέοντος    | λέων         | noun gen m sg              | soggetto  | 2 | leone
-      2 | κοιμωμένου | κοιμάω       | verb part pres mp gen m sg | predicato | 6 | dormire (al medio)
+      2 | κοιμωμένου | κοιμάω, κοιμήσω, ἐκοίμησα, κεκοίμημαι, ἐκοιμήθην | verb part pres mp gen m sg | predicato | 6 | dormire (al medio)
       3 | μῦς        | μῦς, μυός, ὁ | noun nom m sg              | soggetto  | 6 | topo
       4 | τῷ         | ὁ            | art dat n sg               | articolo  | 5 | il
       5 | σώματι     | σῶμα         | noun dat n sg              | retto     | 6 | corpo
@@ -93,7 +93,7 @@ export const AESOP_LION_MOUSE: SampleNotation[] = [
        8 | τοῦ         | ὁ            | art gen m sg          | articolo          | 9  | il
        9 | μυὸς        | μῦς, μυός, ὁ | noun gen m sg         | specificazione    | 10 | topo
       10 | χάριτι      | χάρις        | noun dat f sg         | causa_efficiente  | 11 | riconoscenza
-      11 | περισωθῆναι | περισῴζω     | verb inf aor pass     | predicato         | 1  | salvare`,
+      11 | περισωθῆναι | περισῴζω, περισώσω, περιέσωσα, περιεσώθην | verb inf aor pass     | predicato         | 1  | salvare`,
     clauses: `
       principale | ind             | 1-2
       soggettiva | sub 1 implicita | 3-11`,
