@@ -13,6 +13,7 @@ import {
 } from "./tree";
 
 function isModifier(claim: WordClaim, head: WordClaim, dependents: IndexedClaim[]): boolean {
+  if (!claim.case) return false;
   if (claim.function === "attributo" || claim.function === "articolo") return true;
   if (claim.pos === "noun" || (head.pos !== "noun" && head.pos !== "pron")) return false;
   if (claim.function !== "predicato") return claim.function?.startsWith("predicativo") === true;

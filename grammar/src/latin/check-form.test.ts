@@ -17,7 +17,7 @@ test.each([
   ["a", "ab", "prep", ""],
   ["XII", "duodecim", "num", ""],
   ["labos", "labor", "noun", "nom m sg"],
-  ["Dumnorigi", "Dumnorix", "noun", "dat m sg"],
+  ["Boiorigi", "Boiorix", "noun", "dat m sg"],
 ])("confirms %s as %s, %s %s", (surface, lemma, pos, tag) => {
   expect(checkForm(surface, lemma, pos, tag).verdict).toBe("confirmed");
 });
@@ -27,7 +27,7 @@ test.each([
   ["urbem", "urbs", "noun", "acc m sg", "form"],
   ["mittet", "mitto", "verb", "subj pres act 3 sg", "form"],
   ["hortatur", "hortor", "verb", "ind pres pass 3 sg", "form"],
-  ["Dumnorigi", "Dumnorix", "noun", "acc m sg", "form"],
+  ["Boiorigi", "Boiorix", "noun", "acc m sg", "form"],
   ["tulit", "tulo", "verb", "ind pres act 3 sg", "lemma"],
   ["parit", "paro", "verb", "ind pres act 3 sg", "lemma"],
 ])("contradicts %s as %s, %s %s", (surface, lemma, pos, tag, rule) => {
@@ -55,7 +55,7 @@ test("the claimed paradigm selects between homographs with one form", () => {
 });
 
 test.each([
-  ["Dumnorigis", "Dumnorix, -igis, m.", "gen m sg", "Dumnorige"],
+  ["Boiorigis", "Boiorix, -igis, m.", "gen m sg", "Boiorige"],
   ["Morinos", "Morini, -orum, m. pl.", "acc m pl", "Morinis"],
   ["Evandro", "Evander, -dri, m.", "dat m sg", "Evandrum"],
   ["Thesea", "Theseus, -i, m.", "acc m sg", "Theseu"],

@@ -44,14 +44,15 @@ function countSharedParts(first: Inflection | undefined, second: Inflection | un
   return 1 + sharedKeys.length;
 }
 
-/** The entry closest to the claim by lemma, then part of speech, then paradigm; else the first. */
+/** The first entry closest to the claim: by lemma, capital, part of speech, then paradigm. */
 export function selectEntry(claim: WordClaim, entries: Entry[]): Entry | undefined {
   if (entries.length < 2) return entries[0];
   const claimedInflection = parseClaimedParadigm(claim);
   const lemmaKey = createSpellingKey(claim.lemma);
   const scores = entries.map(
     ({ lexeme }) =>
-      (createSpellingKey(lexeme.lemma) === lemmaKey ? 100 : 0) +
+      (createSpellingKey(lexeme.lemma) === lemmaKey ? 1000 : 0) +
+      (startsWithCapital(lexeme.lemma) === startsWithCapital(claim.lemma) ? 100 : 0) +
       (lexeme.pos === claim.pos ? 10 : 0) +
       countSharedParts(lexeme.inflection, claimedInflection),
   );

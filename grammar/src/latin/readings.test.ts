@@ -54,7 +54,7 @@ test.each(["", "λόγος", "prototype", "a".repeat(4000)])(
 
 test.each([
   ["populus", "que"],
-  ["Dumnorix", "que"],
+  ["Boiorix", "que"],
   ["Vides", "ne"],
   ["Ego", "ne"],
   ["plus", "ve"],
@@ -87,7 +87,7 @@ test("both parts of a written word span all of it", () => {
 });
 
 test.each([
-  ["Dumnorigem", true],
+  ["Boiorigem", true],
   ["occidit", true],
   ["volo", true],
   ["volebat", false],
