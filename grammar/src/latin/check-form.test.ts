@@ -77,6 +77,12 @@ test("a name that spells an adjective is cited as a noun", () => {
   );
 });
 
+test("a lemma that could follow several declensions gets no table", () => {
+  expect(
+    checkForm("Tissaphernes", "Tissaphernes", "noun", "nom m sg").lexeme.inflection,
+  ).toBeUndefined();
+});
+
 test("a syncopated form reports its full form", () => {
   expect(checkForm("superasset", "supero", "verb", "subj plup act 3 sg").fullForm).toBe(
     "superavisset",

@@ -11,6 +11,9 @@ import { guessParadigms } from "./paradigm/guess-paradigms";
 import { parseParadigm, splitParadigm } from "./paradigm/parse-paradigm";
 import { isCommonForm, isRareEntry, listMatchReadings } from "./readings";
 
+/** The patterns that a lemma's ending is enough to select: -a, -us, -um. */
+const UNAMBIGUOUS_PATTERNS = ["noun1", "noun2", "noun2-um", "adj1"];
+
 function locateEnding(
   surface: string,
   ending: Ending,
@@ -86,10 +89,9 @@ function checkByLemmaAlone(claim: WordClaim): FormCheck | undefined {
     paradigm.endsWith("n.") ? paradigm : paradigm + genderLabel,
   );
   const check = judgeMatches(claim, matchParadigms(claim, paradigms));
-  // One form fixes a whole table only in the first two declensions.
   const isTableCertain =
     check?.verdict === "confirmed" &&
-    /^(noun[12]|adj1)/.test(check.lexeme.inflection?.pattern ?? "");
+    UNAMBIGUOUS_PATTERNS.includes(check.lexeme.inflection?.pattern ?? "");
   return check && !isTableCertain ? { ...check, lexeme: createClaimedLexeme(claim) } : check;
 }
 
