@@ -27,6 +27,7 @@ const TEXT_VARIANTS = {
   partOfSpeech: { fontSize: 15, lineHeight: 21, fontStyle: "italic" },
   ancientTitle: { fontSize: 26, lineHeight: 36, fontFamily: ANCIENT_FONTS.bold },
   ancient: { fontSize: 20, lineHeight: 32, fontFamily: ANCIENT_FONTS.regular },
+  ancientWord: { fontSize: 20, lineHeight: 28, fontFamily: ANCIENT_FONTS.regular },
   ancientStrong: { fontSize: 17, lineHeight: 26, fontFamily: ANCIENT_FONTS.bold },
   ancientSmall: { fontSize: 16, lineHeight: 24, fontFamily: ANCIENT_FONTS.regular },
 } satisfies Record<string, TextStyle>;

@@ -31,7 +31,7 @@ test("an ambiguous form shows its other reading and what decides", async () => {
     decidedBy: { rule: "agreement", tokenIndex: 2 },
   });
   await renderPassage("?sentence=0&token=1", passage);
-  expect(await screen.findByText("hostis: dativo maschile plurale")).toBeOnTheScreen();
+  expect(await screen.findByText("hostis sostantivo dativo maschile plurale")).toBeOnTheScreen();
   expect(screen.getByText("Qui decide la concordanza con «victis».")).toBeOnTheScreen();
 });
 

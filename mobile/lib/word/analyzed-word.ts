@@ -16,7 +16,6 @@ import {
   type Language,
   type LogicalFunction,
   type PartOfSpeech,
-  type Reading,
   type Verdict,
 } from "@chiosa/grammar";
 
@@ -117,13 +116,9 @@ export function describeWordClass(
   return [PART_OF_SPEECH_TERMS[pos], inflectionClass].filter(Boolean).join(", ");
 }
 
-/** The parse of a reading, or its part of speech when it does not inflect. */
-export function describeReading(language: Language, reading: Omit<Reading, "lemma">): string {
-  return describeFeatures(language, reading) || PART_OF_SPEECH_TERMS[reading.pos];
-}
-
+/** The parse as said aloud, or the part of speech of a word that does not inflect. */
 export function describeParse(language: Language, word: AnalyzedWord): string {
-  return describeReading(language, { pos: word.token.pos, ...word.features });
+  return describeFeatures(language, word.features) || PART_OF_SPEECH_TERMS[word.token.pos];
 }
 
 /** Undefined when no function is claimed. */

@@ -1,15 +1,28 @@
-import type { Language, Reading } from "@chiosa/grammar";
+import {
+  describeFeatures,
+  PART_OF_SPEECH_TERMS,
+  type Language,
+  type Reading,
+} from "@chiosa/grammar";
 import type { ReactNode } from "react";
 import { AppText } from "@/lib/components/app-text";
-import { describeReading } from "./analyzed-word";
 
-type Props = { language: Language; label: string; reading: Reading };
+type Props = {
+  language: Language;
+  reading: Omit<Reading, "lemma">;
+  /** A Latin or Greek word. */
+  label?: string;
+};
 
-export function ReadingLine({ language, label, reading }: Props): ReactNode {
+/** A parse in small print, after its part of speech. */
+export function ReadingLine({ language, reading, label }: Props): ReactNode {
   return (
     <AppText variant="caption">
-      <AppText variant="ancientSmall">{label}</AppText>
-      {`: ${describeReading(language, reading)}`}
+      {label !== undefined && <AppText variant="ancientSmall">{`${label} `}</AppText>}
+      <AppText variant="caption" color="textMuted" style={{ fontStyle: "italic" }}>
+        {PART_OF_SPEECH_TERMS[reading.pos]}
+      </AppText>
+      {` ${describeFeatures(language, reading)}`}
     </AppText>
   );
 }

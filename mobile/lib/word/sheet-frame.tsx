@@ -13,12 +13,12 @@ import { useTheme } from "@/lib/contexts/theme-context";
 import { useHardwareBack } from "@/lib/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/lib/theme/theme";
 
-const COLLAPSED_HEIGHT_RATIO = 0.54;
-const COLLAPSED_MAX_HEIGHT = 520;
-
-export function useCollapsedSheetHeight(): number {
-  const { height } = useWindowDimensions();
-  return Math.min(Math.round(height * COLLAPSED_HEIGHT_RATIO), COLLAPSED_MAX_HEIGHT);
+/** About half of the window, so the text stays visible. Larger text gets up to 70%. */
+export function useSheetHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const normalHeight = Math.min(height * 0.56, 520);
+  return Math.round(Math.min(normalHeight * fontScale * textScale, height * 0.7));
 }
 
 type Props = PropsWithChildren<{
@@ -36,8 +36,8 @@ export function SheetFrame({ contentId, title, actions, onClose, children }: Pro
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const collapsedHeight = useCollapsedSheetHeight();
-  const snapPoints = useMemo(() => [collapsedHeight, "100%"], [collapsedHeight]);
+  const sheetHeight = useSheetHeight();
+  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   useHardwareBack(onClose);
   useEffect(() => {
@@ -50,7 +50,6 @@ export function SheetFrame({ contentId, title, actions, onClose, children }: Pro
       enablePanDownToClose
       enableDynamicSizing={false}
       snapPoints={snapPoints}
-      topInset={insets.top + SPACING.sm}
       onClose={onClose}
       style={{
         marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH.regular) / 2),

@@ -1,9 +1,10 @@
 import type { Sentence } from "@chiosa/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Touchable } from "@/lib/components/touchable";
+import { SPACING } from "@/lib/theme/theme";
 import {
   describeFunction,
   findWord,
@@ -35,15 +36,19 @@ export function WordSyntax({ sentence, word, isHint, onSelect }: Props): ReactNo
   const constructions = sentence.constructions.filter(containsWord);
   const literalPhrase = sentence.literalPhrases.find(containsWord);
 
-  function renderLink({ token, surface }: AnalyzedWord, highlight: Highlight): ReactNode {
+  function renderLinks(words: AnalyzedWord[], highlight: Highlight): ReactNode {
     return (
-      <Touchable
-        key={token.index}
-        onPress={() => onSelect({ sentenceIndex: sentence.index, tokenIndex: token.index })}
-        style={styles.link}
-      >
-        <WordText variant="ancientSmall" text={surface} highlight={highlight} />
-      </Touchable>
+      <View style={styles.links}>
+        {words.map(({ token, surface }) => (
+          <Touchable
+            key={token.index}
+            onPress={() => onSelect({ sentenceIndex: sentence.index, tokenIndex: token.index })}
+            style={styles.link}
+          >
+            <WordText variant="ancientSmall" text={surface} highlight={highlight} />
+          </Touchable>
+        ))}
+      </View>
     );
   }
 
@@ -54,13 +59,9 @@ export function WordSyntax({ sentence, word, isHint, onSelect }: Props): ReactNo
           <AppText variant="bodyStrong">{functionTerm}</AppText>
         </Field>
       )}
-      {head && <Field label={t("fields.head")}>{renderLink(head, "head")}</Field>}
+      {head && <Field label={t("fields.head")}>{renderLinks([head], "head")}</Field>}
       {dependents.length > 0 && (
-        <Field label={t("fields.dependents")}>
-          <WrappingRow>
-            {dependents.map((dependent) => renderLink(dependent, "related"))}
-          </WrappingRow>
-        </Field>
+        <Field label={t("fields.dependents")}>{renderLinks(dependents, "related")}</Field>
       )}
       {literalPhrase && !isHint && (
         <Field label={t("fields.literal")}>
@@ -88,5 +89,12 @@ export function WordSyntax({ sentence, word, isHint, onSelect }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  link: { maxWidth: "100%", flexDirection: "row", alignItems: "flex-start" },
+  // A link is drawn shorter than its touch target, which extends into the gaps around the row.
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.sm,
+  },
+  link: { maxWidth: "100%", justifyContent: "center" },
 });

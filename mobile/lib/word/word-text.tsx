@@ -16,7 +16,7 @@ type Props = {
   text: string;
   highlight?: Highlight;
   mark?: WordMark;
-  variant?: "ancient" | "ancientSmall";
+  variant?: "ancientWord" | "ancientSmall";
 };
 
 function getColorStyle(colors: Palette, highlight?: Highlight, mark?: WordMark): TextStyle {
@@ -28,7 +28,7 @@ function getColorStyle(colors: Palette, highlight?: Highlight, mark?: WordMark):
 }
 
 /** A word with its highlight and mark, drawn alike in the text, the sheet and the legend. */
-export function WordText({ text, highlight, mark, variant = "ancient" }: Props): ReactNode {
+export function WordText({ text, highlight, mark, variant = "ancientWord" }: Props): ReactNode {
   const theme = useTheme();
   const colorStyle = getColorStyle(theme.colors, highlight, mark);
   return (
@@ -42,6 +42,7 @@ export function WordText({ text, highlight, mark, variant = "ancient" }: Props):
 const styles = StyleSheet.create({
   word: {
     flexShrink: 1,
+    textAlign: "center",
     paddingHorizontal: WORD_INSET - 1,
     borderWidth: 1,
     borderColor: "transparent",

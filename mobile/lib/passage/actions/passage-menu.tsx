@@ -8,6 +8,7 @@ import { IconButton } from "@/lib/components/icon-button";
 import type { ListRowProps } from "@/lib/components/list-row";
 import { OptionSheet } from "@/lib/components/option-sheet";
 import { goBack } from "@/lib/components/top-bar";
+import { DeletePassageDialog } from "@/lib/library/delete-passage-dialog";
 import { getDisplayTitle } from "@/lib/library/display-title";
 import { usePdfOption } from "@/lib/pdf/use-pdf-option";
 import { useIsOnline } from "@/lib/store/use-is-online";
@@ -26,7 +27,7 @@ export const PassageMenu = memo(function PassageMenu({ passage }: { passage: Pas
   const { id } = passage;
   const isOnline = useIsOnline();
   const hasPhotos = usePassagePhotos(id).length > 0;
-  const { generate, deletePassage } = usePassageActions();
+  const { generate } = usePassageActions();
   const { openTutor } = usePracticeLinks(passage);
   const pdfOption = usePdfOption(passage);
 
@@ -96,14 +97,7 @@ export const PassageMenu = memo(function PassageMenu({ passage }: { passage: Pas
         />
       )}
       {overlay === "delete" && (
-        <ConfirmDialog
-          isDestructive
-          title={t("delete.title")}
-          message={t("delete.message", { title: getDisplayTitle(passage) })}
-          confirmLabel={t("common:delete")}
-          onConfirm={() => deletePassage(id).then(goBack)}
-          onClose={closeOverlay}
-        />
+        <DeletePassageDialog passage={passage} onDeleted={goBack} onClose={closeOverlay} />
       )}
     </>
   );

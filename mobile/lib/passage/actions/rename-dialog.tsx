@@ -10,7 +10,7 @@ import { FormActions, useDraftForm } from "../draft-form";
 
 const resolver = zodResolver(z.object({ title: titleSchema, author: authorSchema }));
 
-type Props = { passage: Passage; onClose: () => void };
+type Props = { passage: Pick<Passage, "id" | "title" | "author">; onClose: () => void };
 
 export function RenameDialog({ passage: { id, title, author }, onClose }: Props): ReactNode {
   const { t } = useTranslation("passage");

@@ -1,5 +1,5 @@
 import type { Sentence } from "@chiosa/contract";
-import { describeFeatures, PART_OF_SPEECH_TERMS, type Language } from "@chiosa/grammar";
+import type { Language } from "@chiosa/grammar";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +8,7 @@ import { Card } from "@/lib/components/card";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { SPACING } from "@/lib/theme/theme";
 import { describeFunction, listWords, type AnalyzedWord } from "@/lib/word/analyzed-word";
+import { ReadingLine } from "@/lib/word/reading-line";
 import { StatusBadge } from "@/lib/word/word-check";
 import { useScaledWidth } from "../use-scaled-width";
 
@@ -19,7 +20,6 @@ type RowProps = { language: Language; word: AnalyzedWord; columnCount: number };
 function WordRow({ language, word, columnCount }: RowProps): ReactNode {
   const { colors } = useTheme();
   const { token, status } = word;
-  const parse = describeFeatures(language, word.features);
   const functionText = (
     <AppText variant="captionStrong" color="accent">
       {describeFunction(word)}
@@ -44,12 +44,7 @@ function WordRow({ language, word, columnCount }: RowProps): ReactNode {
         {(status === "contradicted" || status === "corrected") && <StatusBadge status={status} />}
       </View>
       <View role="cell" style={!isStacked && styles.parse}>
-        <AppText variant="caption">
-          <AppText variant="caption" color="textMuted" style={styles.partOfSpeech}>
-            {PART_OF_SPEECH_TERMS[token.pos]}
-          </AppText>
-          {parse && ` ${parse}`}
-        </AppText>
+        <ReadingLine language={language} reading={{ pos: token.pos, ...word.features }} />
         {token.paradigm !== token.surface && (
           <AppText variant="ancientSmall">{token.paradigm}</AppText>
         )}
@@ -105,5 +100,4 @@ const styles = StyleSheet.create({
   word: { flex: 3 },
   parse: { flex: 4 },
   function: { flex: 3 },
-  partOfSpeech: { fontStyle: "italic" },
 });

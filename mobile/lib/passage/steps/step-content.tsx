@@ -1,5 +1,5 @@
 import type { Sentence } from "@chiosa/contract";
-import type { Language } from "@chiosa/grammar";
+import { FUNCTION_TERMS, type Language } from "@chiosa/grammar";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,8 +7,8 @@ import { AppText } from "@/lib/components/app-text";
 import { Divider } from "@/lib/components/card";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { RADIUS, SPACING } from "@/lib/theme/theme";
-import { describeFunction, describeParse, joinSurfaces } from "@/lib/word/analyzed-word";
-import { Field } from "@/lib/word/field";
+import { describeParse, joinSurfaces } from "@/lib/word/analyzed-word";
+import { Field, WrappingRow } from "@/lib/word/field";
 import { TranslationBadge, TranslationText } from "../translation-text";
 import { ClauseTreeView } from "./clause-tree-view";
 import {
@@ -26,33 +26,26 @@ function EmptyStep(): ReactNode {
   return <AppText color="textMuted">{t("steps.none")}</AppText>;
 }
 
-type EntryListProps = {
-  language: Language;
-  entries: StepEntry[];
-  showsFunction?: boolean;
-  headLabel?: string;
-};
-
-function EntryList({ language, entries, showsFunction, headLabel }: EntryListProps): ReactNode {
+function EntryList({ language, entries }: { language: Language; entries: StepEntry[] }): ReactNode {
   const { t } = useTranslation("passage");
   if (entries.length === 0) return <EmptyStep />;
-  return entries.map(({ text, word, head }, index) => (
+  return entries.map(({ text, word, function: logicalFunction, head }, index) => (
     <View key={index}>
-      <AppText variant="ancientStrong">{word ? text : `[${text}]`}</AppText>
-      {showsFunction && word && (
-        <AppText variant="captionStrong" color="accent">
-          {describeFunction(word)}
+      <WrappingRow>
+        <AppText variant="ancientStrong">{word ? text : `[${text}]`}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {word ? describeParse(language, word) : t("steps.implied")}
+        </AppText>
+      </WrappingRow>
+      {logicalFunction && (
+        <AppText variant="caption" color="textMuted">
+          <AppText variant="captionStrong" color="accent">
+            {FUNCTION_TERMS[logicalFunction]}
+          </AppText>
+          {head && t(logicalFunction === "soggetto" ? "steps.subjectOf" : "steps.dependsOn")}
+          <AppText variant="ancientSmall">{head?.surface}</AppText>
         </AppText>
       )}
-      <AppText variant="caption" color="textMuted">
-        {word ? describeParse(language, word) : t("steps.implied")}
-        {head && (
-          <>
-            {` · ${headLabel} `}
-            <AppText variant="ancientSmall">{head.surface}</AppText>
-          </>
-        )}
-      </AppText>
     </View>
   ));
 }
@@ -66,26 +59,11 @@ function ClausesStep({ sentence }: Props): ReactNode {
 }
 
 function SubjectsStep({ language, sentence }: Props): ReactNode {
-  const { t } = useTranslation("passage");
-  return (
-    <EntryList
-      language={language}
-      entries={listSubjects(sentence)}
-      headLabel={t("steps.subjectOf")}
-    />
-  );
+  return <EntryList language={language} entries={listSubjects(sentence)} />;
 }
 
 function ComplementsStep({ language, sentence }: Props): ReactNode {
-  const { t } = useTranslation("passage");
-  return (
-    <EntryList
-      showsFunction
-      language={language}
-      entries={listComplements(sentence)}
-      headLabel={t("steps.dependsOn")}
-    />
-  );
+  return <EntryList language={language} entries={listComplements(sentence)} />;
 }
 
 function WordOrderStep({ sentence }: Props): ReactNode {

@@ -24,6 +24,7 @@ export type StepEntry = {
   text: string;
   /** Absent when the word is implied and does not stand in the text. */
   word?: AnalyzedWord;
+  function?: LogicalFunction;
   /** The verb of a subject, or the word that a complement depends on. */
   head?: AnalyzedWord;
 };
@@ -53,6 +54,7 @@ function listPhrases(sentence: Sentence, isMatch: (word: AnalyzedWord) => boolea
     return {
       text: quoteTokens(sentence, phrase.flatMap(listTokenIndexes)),
       word,
+      function: word.function,
       head: findWord(sentence, word.headIndex),
     };
   });
@@ -72,7 +74,11 @@ export function listSubjects(sentence: Sentence): StepEntry[] {
     if (!impliedSubject) return [];
     const clauseVerbs = verbs.filter((verb) => tokenIndexes.includes(verb.token.index));
     const finiteVerb = clauseVerbs.find((verb) => verb.features.person !== undefined);
-    return { text: impliedSubject, head: finiteVerb ?? clauseVerbs[0] };
+    return {
+      text: impliedSubject,
+      function: "soggetto" as const,
+      head: finiteVerb ?? clauseVerbs[0],
+    };
   });
   return [...listPhrases(sentence, (word) => word.function === "soggetto"), ...impliedSubjects];
 }

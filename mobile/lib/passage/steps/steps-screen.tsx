@@ -57,6 +57,11 @@ function SentenceSteps({
     [passage, sentence],
   );
 
+  function changeView(nextView: StepsView): void {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    onViewChange(nextView);
+  }
+
   const scrollTargetIndex = useRef<number | null>(null);
   function revealSteps(count: number): void {
     scrollTargetIndex.current = revealedCount;
@@ -77,7 +82,7 @@ function SentenceSteps({
               label={t("view.label")}
               options={STEPS_VIEWS.map((value) => ({ value, label: t(`steps.view.${value}`) }))}
               value={view}
-              onChange={onViewChange}
+              onChange={changeView}
             />
           </View>
         </TopBar>

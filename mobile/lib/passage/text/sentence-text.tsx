@@ -1,6 +1,7 @@
 import type { Sentence } from "@chiosa/contract";
 import { Fragment, memo, useMemo, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/lib/theme/theme";
 import { getHighlights, HIGHLIGHTS, narrowSelection, type Selection } from "@/lib/word/selection";
 import { WORD_INSET, type WordMark } from "@/lib/word/word-text";
 import { assignUnderlineLanes } from "./underline-lanes";
@@ -90,6 +91,11 @@ export function SentenceText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -WORD_INSET },
+  text: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginTop: SPACING.xs,
+    marginHorizontal: -WORD_INSET,
+  },
   lineBreak: { width: "100%" },
 });

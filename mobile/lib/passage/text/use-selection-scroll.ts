@@ -2,7 +2,7 @@ import { createRef, useEffect, useEffectEvent, useRef, useState, type RefObject 
 import { useWindowDimensions, type ScrollViewProps, type View } from "react-native";
 import { SPACING } from "@/lib/theme/theme";
 import type { Selection } from "@/lib/word/selection";
-import { useCollapsedSheetHeight } from "@/lib/word/sheet-frame";
+import { useSheetHeight } from "@/lib/word/sheet-frame";
 import { getScrollDistance, type Bounds } from "./scroll-distance";
 
 /** `SentenceText` attaches these to the selected word and to the outermost highlighted words. */
@@ -31,7 +31,7 @@ export function useSelectionScroll(
   selection: Selection | null,
   scrollToOffset: (options: { offset: number; animated: boolean }) => void,
 ): SelectionScroll {
-  const sheetHeight = useCollapsedSheetHeight();
+  const sheetHeight = useSheetHeight();
   const sheetTop = useWindowDimensions().height - sheetHeight;
   const viewportRef = useRef<View>(null);
   const scrollOffset = useRef(0);

@@ -38,13 +38,13 @@ export const WordCell = memo(function WordCell({
   const text = (
     <>
       {word.prefix !== "" && (
-        <AppText variant="ancient" style={styles.prefix}>
+        <AppText variant="ancientWord" style={styles.prefix}>
           {word.prefix}
         </AppText>
       )}
       <WordText text={word.text} highlight={highlight} mark={mark} />
       {word.suffix !== "" && (
-        <AppText variant="ancient" style={styles.suffix}>
+        <AppText variant="ancientWord" style={styles.suffix}>
           {word.suffix}
         </AppText>
       )}
@@ -103,8 +103,8 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   prefix: { marginTop: 1, marginLeft: WORD_INSET, marginRight: 1 - WORD_INSET },
   suffix: { marginTop: 1, marginLeft: 1 - WORD_INSET, marginRight: WORD_INSET },
-  lane: { minHeight: 7, paddingTop: 1 },
-  lastLane: { minHeight: 10, flexGrow: 1 },
+  lane: { minHeight: 6 },
+  lastLane: { minHeight: 12, flexGrow: 1 },
   laneStart: { paddingLeft: WORD_INSET },
   laneEnd: { paddingRight: WORD_INSET },
 });

@@ -1,15 +1,22 @@
 import { formatTag, type Features, type InflectedForm, type Language } from "@chiosa/grammar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Card } from "@/lib/components/card";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { ANCIENT_FONTS, RADIUS, SPACING } from "@/lib/theme/theme";
 import { describeHeading, type InflectionTable } from "./table-layout";
 
-/** The mean width of a letter, as a fraction of the font size. */
-const LETTER_WIDTH_RATIO = 0.57;
+/** An upper estimate of the mean width of a letter, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.6;
 
 function FormText({ form, isMarked }: { form: InflectedForm; isMarked: boolean }): ReactNode {
   const { t } = useTranslation("word");
@@ -30,85 +37,92 @@ function FormText({ form, isMarked }: { form: InflectedForm; isMarked: boolean }
   );
 }
 
-type Props = { language: Language; table: InflectionTable; markedForms: InflectedForm[] };
+type Props = { language: Language; tables: InflectionTable[]; markedForms: InflectedForm[] };
 
-/** One school table. It scrolls sideways when its forms are too long for the screen. */
-export function InflectionGrid({ language, table, markedForms }: Props): ReactNode {
+/** School tables with aligned columns. They scroll sideways when too wide for the screen. */
+export function InflectionGrid({ language, tables, markedForms }: Props): ReactNode {
   const { t } = useTranslation("word");
   const { colors, text } = useTheme();
-  const letterWidth =
-    text.ancientSmall.fontSize * useWindowDimensions().fontScale * LETTER_WIDTH_RATIO;
+  const { fontScale } = useWindowDimensions();
 
-  function describeRow(features: Features): string {
-    if (features.case) return t(`inflection.abbreviations.${features.case}`);
-    if (features.person && features.number) {
-      return `${features.person}ª ${t(`inflection.abbreviations.${features.number}`)}`;
-    }
-    return describeHeading(language, features);
+  function abbreviateFeatures(features: Features): string {
+    const code = features.case ?? features.number;
+    if (!code) return describeHeading(language, features);
+    const abbreviation = t(`inflection.abbreviations.${code}`);
+    return features.person ? `${features.person}ª ${abbreviation}` : abbreviation;
   }
 
   // Rows are laid out independently, so their columns align only if given equal widths.
-  function estimateWidth(texts: string[]): number {
-    return Math.max(...texts.map(({ length }) => length)) * letterWidth + SPACING.sm;
+  function estimateWidth(texts: string[], { fontSize }: { fontSize: number }): number {
+    const letterCount = Math.max(0, ...texts.map(({ length }) => length));
+    return letterCount * fontSize * fontScale * LETTER_WIDTH_RATIO;
   }
 
-  const caption = table.caption.number ? t(`inflection.abbreviations.${table.caption.number}`) : "";
-  const labelWidth = estimateWidth([
-    caption,
-    ...table.rows.map((row) => describeRow(row.features)),
-  ]);
-  const columns = table.columns.map((features, index) => {
-    const forms = table.rows.flatMap((row) => row.cells[index] ?? []);
-    const heading = describeHeading(language, features);
-    const texts = [...heading.split("-"), ...forms.map((form) => form.stem + form.ending)];
-    return { heading, style: [styles.cell, { width: estimateWidth(texts) }] };
-  });
+  const allRows = tables.flatMap((table) => table.rows);
+  const labelStyle = {
+    width: estimateWidth(
+      [...tables.map(({ caption }) => caption), ...allRows.map(({ features }) => features)].map(
+        abbreviateFeatures,
+      ),
+      text.caption,
+    ),
+  };
+
+  function getCellStyle(columnIndex: number): ViewStyle[] {
+    const forms = allRows.flatMap((row) => row.cells[columnIndex] ?? []);
+    const heading = describeHeading(language, tables[0]?.columns[columnIndex] ?? {});
+    const formWidth = estimateWidth(
+      forms.map((form) => form.stem + form.ending),
+      text.ancientSmall,
+    );
+    return [
+      styles.cell,
+      { width: Math.max(formWidth + SPACING.lg, estimateWidth([heading], text.caption)) },
+    ];
+  }
 
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.fill}>
-        <View role="table" style={styles.fill}>
-          <View role="row" style={[styles.row, { backgroundColor: colors.surfaceMuted }]}>
-            <AppText role="cell" variant="captionStrong" style={{ width: labelWidth }}>
-              {caption}
-            </AppText>
-            {columns.map(({ heading, style }) => (
-              <View key={heading} role={heading ? "columnheader" : "cell"} style={style}>
-                <AppText variant="caption" style={styles.form}>
-                  {heading}
-                </AppText>
-              </View>
-            ))}
-          </View>
-          {table.rows.map(({ features, cells }) => (
-            <View
-              key={formatTag(features)}
-              role="row"
-              style={[styles.row, styles.bodyRow, { borderColor: colors.hairline }]}
-            >
-              <AppText
-                role="rowheader"
-                variant="caption"
-                color="textMuted"
-                style={{ width: labelWidth }}
-              >
-                {describeRow(features)}
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.tables}>
+        {tables.map(({ caption, columns, rows }) => (
+          <View key={formatTag(caption)} role="table">
+            <View role="row" style={[styles.row, { backgroundColor: colors.surfaceMuted }]}>
+              <AppText role="cell" variant="captionStrong" style={labelStyle}>
+                {abbreviateFeatures(caption)}
               </AppText>
-              {cells.map((forms, columnIndex) => (
-                <View key={columnIndex} role="cell" style={columns[columnIndex]?.style}>
-                  {forms.map((form, index) => (
-                    <FormText key={index} form={form} isMarked={markedForms.includes(form)} />
-                  ))}
-                  {forms.length === 0 && (
-                    <AppText color="textMuted" style={styles.form}>
-                      —
-                    </AppText>
-                  )}
+              {columns.map((features, columnIndex) => (
+                <View key={columnIndex} role="columnheader" style={getCellStyle(columnIndex)}>
+                  <AppText variant="caption" style={styles.heading}>
+                    {describeHeading(language, features)}
+                  </AppText>
                 </View>
               ))}
             </View>
-          ))}
-        </View>
+            {rows.map(({ features, cells }) => (
+              <View
+                key={formatTag(features)}
+                role="row"
+                style={[styles.row, styles.bodyRow, { borderColor: colors.hairline }]}
+              >
+                <AppText role="rowheader" variant="caption" color="textMuted" style={labelStyle}>
+                  {abbreviateFeatures(features)}
+                </AppText>
+                {cells.map((forms, columnIndex) => (
+                  <View key={columnIndex} role="cell" style={getCellStyle(columnIndex)}>
+                    {forms.map((form, index) => (
+                      <FormText key={index} form={form} isMarked={markedForms.includes(form)} />
+                    ))}
+                    {forms.length === 0 && (
+                      <AppText color="textMuted" style={styles.form}>
+                        —
+                      </AppText>
+                    )}
+                  </View>
+                ))}
+              </View>
+            ))}
+          </View>
+        ))}
       </ScrollView>
     </Card>
   );
@@ -116,15 +130,11 @@ export function InflectionGrid({ language, table, markedForms }: Props): ReactNo
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: "hidden" },
-  fill: { flexGrow: 1 },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  tables: { flexGrow: 1, flexDirection: "column" },
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.md, paddingVertical: 6 },
   bodyRow: { borderTopWidth: StyleSheet.hairlineWidth },
   cell: { flexGrow: 1, alignItems: "flex-start" },
+  heading: { paddingLeft: SPACING.xs },
   form: { paddingHorizontal: SPACING.xs, borderRadius: RADIUS.small },
   ending: { fontFamily: ANCIENT_FONTS.bold },
 });

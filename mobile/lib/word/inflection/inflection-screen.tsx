@@ -4,30 +4,21 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
-import { Divider } from "@/lib/components/card";
-import { Chip } from "@/lib/components/chip";
 import { Notice } from "@/lib/components/notice";
 import { Screen, ScreenScroll } from "@/lib/components/screen";
 import { TopBar } from "@/lib/components/top-bar";
 import { NoAnalysisScreen } from "@/lib/passage/passage-loader";
 import type { PassageScreenProps } from "@/lib/passage/passage-route";
-import { SPACING } from "@/lib/theme/theme";
 import {
   describeWordClass,
   findVocabularyEntry,
   findWord,
   type AnalyzedWord,
 } from "../analyzed-word";
-import { WrappingRow } from "../field";
+import { GroupChips } from "./group-chips";
 import { InflectionGrid } from "./inflection-grid";
 import { findMarkedForms } from "./marked-forms";
-import {
-  describeHeading,
-  layOutTables,
-  listSections,
-  listSubsections,
-  type FormGroup,
-} from "./table-layout";
+import { layOutTables, listSections, listSubsections, type FormGroup } from "./table-layout";
 
 type Props = {
   language: Language;
@@ -55,25 +46,6 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
     );
   }
 
-  function renderChips(
-    groups: FormGroup[],
-    openGroup: FormGroup | undefined,
-    onChoose: (tag: string) => void,
-  ): ReactNode {
-    return (
-      <WrappingRow>
-        {groups.map((group) => (
-          <Chip
-            key={formatTag(group.features)}
-            label={describeHeading(language, group.features)}
-            isSelected={group === openGroup}
-            onPress={() => onChoose(formatTag(group.features))}
-          />
-        ))}
-      </WrappingRow>
-    );
-  }
-
   const sections = listSections(forms);
   const section = findOpenGroup(sections, sectionTag);
   const subsections = section ? listSubsections(section) : [];
@@ -97,25 +69,31 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
         <Notice message={t("inflection.notMarked", { word: word.surface })} />
       )}
       {sections.length > 1 && (
-        <View style={{ gap: SPACING.xs }}>
-          {renderChips(sections, section, setSectionTag)}
+        <View>
+          <GroupChips
+            language={language}
+            groups={sections}
+            openGroup={section}
+            onChoose={setSectionTag}
+          />
           {subsection?.features.tense && (
-            <>
-              <Divider />
-              {renderChips(subsections, subsection, setSubsectionTag)}
-            </>
+            <GroupChips
+              key={sectionTag}
+              language={language}
+              groups={subsections}
+              openGroup={subsection}
+              onChoose={setSubsectionTag}
+            />
           )}
         </View>
       )}
-      {subsection &&
-        layOutTables(subsection).map((table) => (
-          <InflectionGrid
-            key={formatTag(table.caption)}
-            language={language}
-            table={table}
-            markedForms={markedForms}
-          />
-        ))}
+      {subsection && (
+        <InflectionGrid
+          language={language}
+          tables={layOutTables(subsection)}
+          markedForms={markedForms}
+        />
+      )}
     </ScreenScroll>
   );
 }
