@@ -6,7 +6,7 @@ import { LIGHT_PALETTE } from "@/lib/theme/palettes";
 import { getChromiumLaunchOptions } from "./chromium";
 
 const IMAGE_SIZE = 1024;
-const OUTPUT_DIRECTORY = join(__dirname, "../../mobile/assets/images");
+const OUTPUT_DIRECTORY = join(import.meta.dirname, "../../mobile/assets/images");
 const IMAGES = [
   { fileName: "icon.png", padding: 120, background: LIGHT_PALETTE.accentSoft },
   // Android masks everything outside the central two thirds.

@@ -26,7 +26,7 @@ test("check 7: an empty translation is blocked, and a wrong one scores below 50 
   student,
 }) => {
   await openPassage(page, student);
-  await clickButton(page, /Studi/);
+  await clickButton(page, "Studia");
   await page.getByLabel("La tua traduzione").fill("   ");
   await expect(page.getByRole("button", { name: /^Correggi$/ })).toBeDisabled();
 
@@ -37,7 +37,7 @@ test("check 7: an empty translation is blocked, and a wrong one scores below 50 
 
 test("a study session ends with the average of its sentences", async ({ page, student }) => {
   const { sentences } = await openPassage(page, student);
-  await clickButton(page, /Studi/);
+  await clickButton(page, "Studia");
   for (const { translation } of sentences) {
     await submitTranslation(page, translation);
     await clickButton(page, /Avanti|Riepilogo/);
@@ -48,11 +48,11 @@ test("a study session ends with the average of its sentences", async ({ page, st
 
 test("a study session resumes at its sentence with the typed text", async ({ page, student }) => {
   await openPassage(page, student);
-  await clickButton(page, /Studi/);
+  await clickButton(page, "Studia");
   await page.getByRole("tab", { name: "Frase 2" }).click();
   await page.getByLabel("La tua traduzione").fill("Si fermò sui");
   await clickButton(page, "Indietro");
-  await clickButton(page, /Studi/);
+  await clickButton(page, "Studia");
   await expect(page.getByLabel("La tua traduzione")).toHaveValue("Si fermò sui");
 });
 
@@ -89,7 +89,7 @@ test("a tutor's answer stays readable offline", async ({ page, context, student 
 test("an oral quiz marks five answers and saves its score", async ({ page, student }) => {
   await grantPlus(student);
   await openPassage(page, student);
-  await clickButton(page, /Interrogazione|Quiz/);
+  await clickButton(page, "Interrogazione");
   await clickButton(page, "Inizia");
   for (let index = 0; index < 5; index++) {
     await page.getByLabel("La tua risposta").fill("boh");

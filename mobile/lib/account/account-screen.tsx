@@ -11,6 +11,7 @@ import { Screen, ScreenScroll } from "@/lib/components/screen";
 import { TabHeader } from "@/lib/components/top-bar";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useToast } from "@/lib/contexts/toast-context";
+import { useLibraryExport } from "@/lib/library/use-library-export";
 import { useAccount } from "@/lib/store/use-account";
 import { PlanCard } from "./plan-card";
 import { SessionRows } from "./session-rows";
@@ -25,6 +26,7 @@ export function AccountScreen(): ReactNode {
   const { colors } = useTheme();
   const { account } = useAccount();
   const { showError } = useToast();
+  const { exportLibrary, isExporting } = useLibraryExport();
   const chevron = <Icon name="next" size={22} color={colors.outline} />;
 
   return (
@@ -54,10 +56,22 @@ export function AccountScreen(): ReactNode {
         </RowGroup>
         <RowGroup title={t("sections.data")}>
           <ListRow
+            icon="export"
+            label={t(isExporting ? "exporting" : "exportLibrary")}
+            disabled={isExporting}
+            onPress={exportLibrary}
+          />
+          <ListRow
             icon="privacy"
             label={t("privacy.title")}
             trailing={chevron}
             onPress={() => router.navigate("/settings/privacy")}
+          />
+          <ListRow
+            icon="licenses"
+            label={t("licenses.title")}
+            trailing={chevron}
+            onPress={() => router.navigate("/settings/licenses")}
           />
         </RowGroup>
         <SessionRows />

@@ -49,7 +49,10 @@ test("the model receives only the sentence, its tokens and the last 10 messages"
     ),
   });
   expect(chat).toEqual(
-    [2, 3, 4, 5, 6].flatMap((number) => [`Risposta ${number}`, `{"domanda":"Domanda ${number + 1}"}`]),
+    [2, 3, 4, 5, 6].flatMap((number) => [
+      `Risposta ${number}`,
+      `{"domanda":"Domanda ${number + 1}"}`,
+    ]),
   );
 });
 
