@@ -22,7 +22,7 @@ function answerRequest(request: ModelRequest): string {
 
 /** Answers the sample texts in full, and any other text from the grammar engine alone. */
 export function createStandInModel(
-  getSwitches: () => ModelSwitches,
+  getSwitches: () => ModelSwitches = () => ({ timeout: false, invalidOutput: false }),
   { isPaced = false } = {},
 ): Model {
   return {

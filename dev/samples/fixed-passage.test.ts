@@ -19,7 +19,7 @@ it("fixed-passage.json is the current output of the pipeline", async () => {
   const [sample] = SAMPLE_TEXTS;
   const sentences = await generatePassage({
     ...sample,
-    model: createStandInModel(() => ({ timeout: false, invalidOutput: false })),
+    model: createStandInModel(),
     signal: new AbortController().signal,
   });
   const passage = passageSchema.parse({

@@ -28,7 +28,7 @@ export function runPipeline({
   overrides = {},
   signal = new AbortController().signal,
 }: RunOptions) {
-  const standInModel = createStandInModel(() => ({ timeout: false, invalidOutput: false }));
+  const standInModel = createStandInModel();
   const requests: ModelRequest[] = [];
   const events: GeneratedSentence[] = [];
   const listRequests = (task: string) => requests.filter((request) => request.task === task);

@@ -26,9 +26,7 @@ function expectStrictSchema({ type, enum: values, items, ...objectKeywords }) {
 it.each(["openai-compatible", "anthropic"])(
   "generates a passage through the %s client",
   async (provider) => {
-    const endpoint = await serveModel(
-      createStandInModel(() => ({ timeout: false, invalidOutput: false })),
-    );
+    const endpoint = await serveModel(createStandInModel());
     onTestFinished(endpoint.close);
     const model = createVendorModel(
       modelSettingsSchema.parse({
