@@ -1,7 +1,6 @@
 import type { FormCheck } from "../check/language-engine";
-import type { Features } from "../codes";
 import { areFeaturesCompatible } from "../tags";
-import type { Lexeme, WordClaim } from "../types";
+import type { WordClaim } from "../types";
 import {
   arePartsInterchangeable,
   createClaimedLexeme,
@@ -12,7 +11,13 @@ import {
 import { listSpellings, type Spelling } from "./elision";
 import { type Entry, type Match, matchEntries, PRECISION } from "./entry";
 import { canEndingCarryClaim } from "./possible-endings";
-import { convertToReadings, isListedForm, MAX_WORD_LENGTH, sortMatches } from "./readings";
+import {
+  convertToReadings,
+  isListedForm,
+  MAX_WORD_LENGTH,
+  searchLexicon,
+  sortMatches,
+} from "./readings";
 import { createWordKey } from "./word-key";
 
 /** A deponent's aorist in -θην may be called middle or passive. */
@@ -44,24 +49,6 @@ function fitsClaim(claim: WordClaim, match: Match): boolean {
     fitsVoice(claim, match) &&
     areFeaturesCompatible(claim, { ...features, voice: undefined })
   );
-}
-
-/** The trait that shows the part of a table to which a form belongs. */
-function getRevealingTrait({ mood, tense, voice, degree }: Features): string | undefined {
-  if (degree === "comp" || degree === "sup") return "gradable";
-  if (mood === "vadj") return "verbal_adjective";
-  if (tense === "futperf") return "future_perfect";
-  if (tense === "fut" && voice === "pass") return "future_passive";
-  if (voice === "mid") return "middle";
-  return voice === "mp" ? "passive" : undefined;
-}
-
-/** Tables leave out a middle or a comparative that may not exist, until a text shows it. */
-function createAttestedLexeme({ entry: { lexeme }, features, isRare }: Match): Lexeme {
-  const trait = isRare ? getRevealingTrait(features) : undefined;
-  if (trait === undefined || lexeme.inflection === undefined) return lexeme;
-  const traits = [...new Set([...lexeme.inflection.traits, trait])];
-  return { ...lexeme, inflection: { ...lexeme.inflection, traits } };
 }
 
 /** The offset of the last `letterCount` letters, whether or not their marks are precomposed. */
@@ -104,6 +91,10 @@ function judgeUnmatchedClaim(
 
 /** Diacritics may be misread, but not where they make another word: εἰς is no form of εἷς. */
 function matchKnownEntries(entries: Entry[], surface: string, spellings: Spelling[]): Match[] {
+  const cachedMatches = searchLexicon(surface).filter(
+    ({ entry, precision }) => entry === entries[0] && precision === PRECISION.exact,
+  );
+  if (entries.length === 1 && cachedMatches.length > 0) return cachedMatches;
   const matches = matchEntries(entries, spellings);
   const isInexact = matches.some(({ precision }) => precision !== PRECISION.exact);
   return isInexact && isListedForm(surface) ? [] : matches;
@@ -115,16 +106,17 @@ export function checkForm(claim: WordClaim): FormCheck {
   }
   const spellings = listSpellings(claim.surface);
   const knownEntries = findKnownEntries(claim);
-  const listedEntry = knownEntries.find(
-    ({ lexeme }) => lexeme.paradigmSource === "lexicon" && lexeme.pos === claim.pos,
-  );
-  const modelEntry = listedEntry ? undefined : createModelEntry(claim);
-  const entries = modelEntry ? [modelEntry, ...knownEntries] : knownEntries;
+  const listedEntries = knownEntries.filter((entry) => isListedAs(entry, claim.pos));
+  const [listedEntry] = listedEntries;
+  const modelEntry = isListedLemma(claim) ? undefined : createModelEntry(claim);
+  const entries = modelEntry
+    ? [...new Set([...listedEntries, modelEntry, ...knownEntries])]
+    : knownEntries;
 
   const isFitting = (match: Match): boolean => fitsClaim(claim, match);
   let matches = matchKnownEntries(entries, claim.surface, spellings);
   // A noun's paradigm fixes all its forms, but a verb's may leave a tense out.
-  const mayGuess = !listedEntry && (!modelEntry || claim.pos === "verb");
+  const mayGuess = !isListedLemma(claim) && (!modelEntry || claim.pos === "verb");
   if (mayGuess && !matches.some(isFitting)) {
     matches = [...matches, ...matchGuessedEntries(claim, spellings)];
   }
@@ -132,7 +124,7 @@ export function checkForm(claim: WordClaim): FormCheck {
   const lemmaReadings = convertToReadings(sortMatches(matches));
   const match = matches.find(isFitting);
   if (match !== undefined) {
-    const lexeme = createAttestedLexeme(match);
+    const { lexeme } = match.entry;
     return { verdict: "confirmed", lemmaReadings, lexeme, ...describeMatch(claim.surface, match) };
   }
   const lexeme = (listedEntry ?? modelEntry)?.lexeme ?? createClaimedLexeme(claim);

@@ -1,4 +1,5 @@
 // The entries that a claim's lemma stands for: from the lexicon, its paradigm, or a guess.
+import { memoizeBounded } from "../bounded-cache";
 import type { PartOfSpeech } from "../codes";
 import { createLookupKey } from "../text/lookup-key";
 import type { Inflection, Lexeme, WordClaim } from "../types";
@@ -35,30 +36,46 @@ function isCitationForm({ features, precision, spelling }: Match): boolean {
   return features.mood === undefined || (features.mood === "ind" && features.person !== "2");
 }
 
-export function findHeadwordEntries(lemma: string): Entry[] {
+export const findHeadwordEntries = memoizeBounded((lemma): Entry[] => {
   const key = createWordKey(lemma);
-  const mayBeVerb = /(ω|μι|μαι|οιδα)$/.test(key);
-  return [...findEntriesByLemma(key), ...(mayBeVerb ? findCompoundsByLemma(key) : [])];
+  const entries = findEntriesByLemma(key);
+  return entries.length === 0 && /(ω|μι|μαι|οιδα)$/.test(key) ? findCompoundsByLemma(key) : entries;
+});
+
+/** Dictionaries differ on which voice they list: ἀνέχω or ἀνέχομαι, πειράω or πειράομαι. */
+function swapVoice(lemma: string): string {
+  return lemma.endsWith("ομαι") ? lemma.replace(/ομαι$/, "ω") : lemma.replace(/ω$/, "ομαι");
+}
+
+/** Also the lemma's other voice, the entries of which it is a form, and their adverbs. */
+const findRelatedEntries = memoizeBounded((lemma): Entry[] => {
+  const citedEntries = searchLexicon(lemma)
+    .filter(isCitationForm)
+    .map(({ entry }) => entry);
+  const entries = [
+    ...new Set([...[lemma, swapVoice(lemma)].flatMap(findHeadwordEntries), ...citedEntries]),
+  ];
+  const adverbs = entries
+    .filter(({ lexeme }) => lexeme.pos === "adj" || lexeme.pos === "pron")
+    .flatMap((entry) => createAdverbEntry(entry) ?? []);
+  return [...entries, ...adverbs];
+});
+
+export function isListedAs({ lexeme }: Entry, pos: PartOfSpeech): boolean {
+  return lexeme.paradigmSource === "lexicon" && lexeme.pos === pos;
+}
+
+export function isListedLemma({ lemma, pos }: WordClaim): boolean {
+  return findHeadwordEntries(lemma).some((entry) => isListedAs(entry, pos));
 }
 
 /** The lexicon's entries for the claimed lemma, those of the claimed part of speech first. */
-export function findKnownEntries({ lemma, pos }: WordClaim): Entry[] {
-  const entries = [
-    ...findHeadwordEntries(lemma),
-    ...searchLexicon(lemma)
-      .filter(isCitationForm)
-      .map(({ entry }) => entry),
-  ];
-  // An adverb may be cited by its adjective: καλῶς, from καλός.
-  const adjectives = pos === "adv" ? entries.filter(({ lexeme }) => lexeme.pos !== "verb") : [];
-  const all = [
-    ...new Set(entries),
-    ...adjectives.flatMap((entry) => createAdverbEntry(entry) ?? []),
-  ];
-  return [
-    ...all.filter(({ lexeme }) => lexeme.pos === pos),
-    ...all.filter(({ lexeme }) => lexeme.pos !== pos),
-  ];
+export function findKnownEntries(claim: WordClaim): Entry[] {
+  const hasClaimedPart = ({ lexeme }: Entry): boolean => lexeme.pos === claim.pos;
+  const entries = isListedLemma(claim)
+    ? findHeadwordEntries(claim.lemma)
+    : findRelatedEntries(claim.lemma);
+  return [...entries.filter(hasClaimedPart), ...entries.filter((entry) => !hasClaimedPart(entry))];
 }
 
 /** The lexeme of a word that the lexicon lacks. A guess never becomes its `inflection`. */

@@ -84,6 +84,8 @@ const ARTICLES_BY_ENDING: [RegExp, string][] = [
 
 /** The article that agrees with `secondWord`. Before an adverb or a preposition, the vowel tells. */
 function selectArticle(secondWord: string, matches: Match[], vowel: string): string {
+  // Only the α of τά absorbs an ἐ: τἀκείνου.
+  if (vowel === "α" && /^[ἐἔ]/.test(secondWord)) return "τά";
   for (const { features } of matches.filter((match) => match.features.case !== undefined)) {
     const article = ARTICLE_FORMS.find((form) => areFeaturesCompatible(form.features, features));
     if (article) return article.stem + article.ending;

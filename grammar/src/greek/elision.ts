@@ -1,3 +1,4 @@
+import { memoizeBounded } from "../bounded-cache";
 import { createLookupKey } from "../text/lookup-key";
 import { getAccentPosition, hasAccent, removeAccent } from "./accent";
 import { ACUTE, compose, decompose, getLetters } from "./spelling";
@@ -31,7 +32,7 @@ function restoreElidedVowel(stem: string): string[] {
 }
 
 /** The words behind a surface: itself, or each word that could be elided or contracted to it. */
-export function listSpellings(surface: string): Spelling[] {
+export const listSpellings = memoizeBounded((surface): Spelling[] => {
   const word = decompose(createLookupKey("grc", surface));
   let fullForms: string[] = [];
   if (word.endsWith(ELISION_MARK)) {
@@ -49,4 +50,4 @@ export function listSpellings(surface: string): Spelling[] {
   return uncontracted === word
     ? [spelling]
     : [spelling, createSpelling(uncontracted, compose(uncontracted))];
-}
+});

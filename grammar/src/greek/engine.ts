@@ -1,6 +1,8 @@
+import { memoizeBounded } from "../bounded-cache";
 import type { LanguageEngine } from "../check/language-engine";
 import type { Lexeme, WordClaim } from "../types";
 import { checkForm } from "./check-form";
+import { findKnownEntries } from "./claimed-entries";
 import { splitCrasis } from "./crasis";
 import { convertToReadings, isListedForm, searchLexicon } from "./readings";
 import {
@@ -12,6 +14,7 @@ import {
 } from "./syntax";
 
 function findLexeme(claim: WordClaim): Lexeme | undefined {
+  if (findKnownEntries(claim).length === 0) return undefined;
   const { lexeme } = checkForm(claim);
   return lexeme.paradigmSource === "lexicon" ? lexeme : undefined;
 }
@@ -19,7 +22,7 @@ function findLexeme(claim: WordClaim): Lexeme | undefined {
 export const greekEngine: LanguageEngine = {
   language: "grc",
   splitWord: splitCrasis,
-  findReadings: (surface) => convertToReadings(searchLexicon(surface)),
+  findReadings: memoizeBounded((surface) => convertToReadings(searchLexicon(surface))),
   findLexeme,
   needsParadigm: (surface) => !isListedForm(surface),
   checkForm,

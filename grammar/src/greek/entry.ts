@@ -4,7 +4,7 @@ import { getAccentPosition, listNuclei } from "./accent";
 import type { Spelling } from "./elision";
 import type { Ending } from "./ending-table";
 import { buildForm, type FormSeries, getCellFeatures, isCellReplaced } from "./form-series";
-import { buildSeries, isNumberInUse } from "./inflect";
+import { buildSeries, isNumberInUse } from "./lemma-series";
 import { getLetters } from "./spelling";
 import { foldSpelling } from "./word-key";
 

@@ -57,7 +57,9 @@ export function createWholeFormSeries({ text, features, isRare }: Ending): FormS
 function accentOxytone(word: string, features: Features, isContracted: boolean): string {
   const nuclei = listNuclei(word);
   const isOblique = features.case === "gen" || features.case === "dat";
-  const isCircumflex = (isOblique || isContracted) && isLongNucleus(nuclei.at(-1) ?? "");
+  // The contracted dual in -ώ is irregularly acute: νώ.
+  const isCircumflex =
+    (isOblique || (isContracted && !word.endsWith("ω"))) && isLongNucleus(nuclei.at(-1) ?? "");
   return addAccentMark(word, nuclei.length - 1, isCircumflex ? CIRCUMFLEX : ACUTE);
 }
 

@@ -1,82 +1,12 @@
 // Runs in the app: nothing reachable from this file may import the lexicon.
-import { FEATURE_VALUES, type Features } from "../codes";
+import type { Features } from "../codes";
 import { formatTag } from "../tags";
 import type { InflectedForm, Inflection } from "../types";
 import { countSyllables, getAccentPosition, hasLongUltima, listNuclei } from "./accent";
-import { type Ending, expandRowKey, getEndings, parseRow } from "./ending-table";
-import { IRREGULAR_VERB_TABLES } from "./endings/irregular-verbs";
-import { PRONOUN_TABLES } from "./endings/pronouns";
-import {
-  buildForm,
-  createWholeFormSeries,
-  type FormSeries,
-  getCellFeatures,
-  isCellReplaced,
-} from "./form-series";
-import { buildNominalSeries, isNominalPatternId } from "./nominal-series";
-import { parsePrefixSplit } from "./prefixes";
+import { buildForm, type FormSeries, getCellFeatures, isCellReplaced } from "./form-series";
+import { buildSeries, isNumberInUse } from "./lemma-series";
 import { capitalize, compose, getLetters, removeLengthMarks } from "./spelling";
-import { buildVerbSeries, createIrregularVerbSeries } from "./verb-series";
-
-// Besides stems and principal parts, `Inflection.stems` holds rows of whole forms: "=voc sg"
-// replaces the regular forms of its cells, and "+gen sg" adds to them.
-const ROW_KEY = /^[=+]/;
-
-function listWholeForms({ pattern, stems }: Inflection): Ending[] {
-  const table = PRONOUN_TABLES[pattern] ?? IRREGULAR_VERB_TABLES[pattern];
-  const rows = Object.entries(stems).filter(([key]) => ROW_KEY.test(key));
-  return [
-    ...(table ? getEndings(table) : []),
-    ...rows.flatMap(([key, row]) => parseRow(key.slice(1), row)),
-  ];
-}
-
-/** An enclitic suffix leaves the accent where it is: ὅσπερ, τοιόσδε. */
-function appendSuffix(series: FormSeries, suffix: string): FormSeries[] {
-  return series.endings
-    .filter(({ features }) => features.case !== "voc")
-    .map((ending) =>
-      createWholeFormSeries({
-        text: buildForm(series, ending) + suffix,
-        features: getCellFeatures(series, ending),
-        isRare: series.isRare || ending.isRare,
-      }),
-    );
-}
-
-/** What every form of the lemma shares: each gender of a noun, the degree of an adjective. */
-function listLemmaFeatures({ stems, traits }: Inflection): Features[] {
-  const genders = FEATURE_VALUES.gender.filter((gender) => traits.includes(gender));
-  if (genders.length > 0) return genders.map((gender) => ({ gender }));
-  return [stems.comparative === undefined ? {} : { degree: "pos" }];
-}
-
-/** The one description of a lemma's forms, from which tables, readings and checks all derive. */
-export function buildSeries(inflection: Inflection): FormSeries[] {
-  const { pattern, stems } = inflection;
-  const replacedCells = Object.keys(stems)
-    .filter((key) => key.startsWith("="))
-    .flatMap((key) => expandRowKey(key.slice(1)));
-  const markReplaced = (series: FormSeries): FormSeries =>
-    series.features.degree === undefined ? { ...series, replacedCells } : series;
-
-  if (pattern.startsWith("verb_")) {
-    const { prefixes } = parsePrefixSplit(stems);
-    return [
-      ...buildVerbSeries(inflection).map(markReplaced),
-      ...listWholeForms(inflection).map((form) => createIrregularVerbSeries(form, prefixes)),
-    ];
-  }
-  const regular = isNominalPatternId(pattern) ? buildNominalSeries(pattern, inflection) : [];
-  const { suffix } = stems;
-  const allSeries = [
-    ...regular.map(markReplaced),
-    ...listWholeForms(inflection).map(createWholeFormSeries),
-  ].flatMap((series) => (suffix === undefined ? series : appendSuffix(series, suffix)));
-  return listLemmaFeatures(inflection).flatMap((features) =>
-    allSeries.map((series) => ({ ...series, features: { ...features, ...series.features } })),
-  );
-}
+import { createWordKey, foldSpelling } from "./word-key";
 
 /** True when the form would have a circumflex if the stem's last α, ι or υ were long. */
 function dependsOnVowelLength(series: FormSeries, form: string, features: Features): boolean {
@@ -90,16 +20,27 @@ function dependsOnVowelLength(series: FormSeries, form: string, features: Featur
   );
 }
 
-/** False for the plural of a name and the singular of a plural noun. */
-export function isNumberInUse(traits: string[], { number }: Features): boolean {
-  if (traits.includes("singular")) return number === "sg";
-  return !traits.includes("plural") || number === "pl";
+/** A middle, a comparative or a variant that may not exist is shown only when a text has it. */
+function selectShownSeries(allSeries: FormSeries[], attestedForm: string): FormSeries[] {
+  const letters = getLetters(createWordKey(attestedForm));
+  const attested = allSeries.filter(({ stem, endings }) => {
+    const stemLetters = getLetters(foldSpelling(stem));
+    return (
+      letters.startsWith(stemLetters) &&
+      endings.some(({ text }) => stemLetters + getLetters(text) === letters)
+    );
+  });
+  const attestedStems = attested.every(({ isRare }) => isRare)
+    ? attested.map(({ stem }) => stem)
+    : [];
+  return allSeries.filter(({ isRare, stem }) => !isRare || attestedStems.includes(stem));
 }
 
-export function inflectGreek(inflection: Inflection): InflectedForm[] {
+export function inflectGreek(inflection: Inflection, attestedForm = ""): InflectedForm[] {
   const { traits } = inflection;
+  const hasCommonGender = traits.includes("m") && traits.includes("f");
   const forms = new Map<string, InflectedForm>();
-  for (const series of buildSeries(inflection).filter(({ isRare }) => !isRare)) {
+  for (const series of selectShownSeries(buildSeries(inflection), attestedForm)) {
     for (const ending of series.endings.filter(({ isRare }) => !isRare)) {
       const features = getCellFeatures(series, ending);
       if (isCellReplaced(series, features) || !isNumberInUse(traits, features)) continue;
@@ -107,6 +48,7 @@ export function inflectGreek(inflection: Inflection): InflectedForm[] {
       if (traits.includes("unknown_length") && dependsOnVowelLength(series, form, features)) {
         continue;
       }
+      if (hasCommonGender) delete features.gender;
       const lowerCase = compose(removeLengthMarks(form));
       const written = traits.includes("proper") ? capitalize(lowerCase) : lowerCase;
       const endingStart = written.length - getLetters(ending.text).length;

@@ -39,6 +39,7 @@ export const NOMINAL_PATTERNS = {
   third_apophonic_us: { "": nouns.THIRD_APOPHONIC_US },
   third_u: { "": nouns.THIRD_U },
   third_oxytone_us: { "": nouns.THIRD_OXYTONE_US },
+  third_monosyllable_us: { "": nouns.THIRD_MONOSYLLABLE_US },
   third_us: { "": nouns.THIRD_US },
   third_eus: { "": nouns.THIRD_EUS },
 

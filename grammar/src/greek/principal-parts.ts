@@ -22,20 +22,36 @@ export type PrincipalPart = {
   isRare: boolean;
 };
 
-/** Keyed by `Inflection.pattern`. The first rule that matches a present applies. */
-export const PRESENT_RULES: Record<string, PartRule> = {
-  verb_eta: [/(?:ζ|χρ|διψ|πειν)(αω|αομαι)$/, presents.CONTRACT_ETA],
-  verb_alpha: [/(αω|αομαι)$/, presents.CONTRACT_ALPHA],
-  verb_monosyllabic: [/^(?:πλ|πν|ρ|θ|χ|δ|ν|ζ|τρ)(εω|εομαι)$/, presents.MONOSYLLABIC_EPSILON],
-  verb_epsilon: [/(εω|εομαι)$/, presents.CONTRACT_EPSILON],
-  verb_omicron: [/(οω|οομαι)$/, presents.CONTRACT_OMICRON],
-  verb_mi_omicron: [/διδ(ωμι|ομαι)$/, presents.ATHEMATIC_OMICRON],
-  verb_mi_epsilon: [/(?:τιθ|ι)(ημι|εμαι)$/, presents.ATHEMATIC_EPSILON],
-  verb_mi_deponent: [/(?:δυν|επιστ|κρεμ|αγ|ερ)(αμαι)$/, presents.ATHEMATIC_DEPONENT],
-  verb_mi_alpha: [/(ημι|αμαι)$/, presents.ATHEMATIC_ALPHA],
-  verb_mi_upsilon: [/[νλ](υμι|υμαι)$/, presents.ATHEMATIC_UPSILON],
-  verb_omega: [/(ω|ομαι)$/, presents.THEMATIC],
+/** `base` lists the only simple verbs that follow a rule. */
+type PresentRule = { rule: PartRule; base?: RegExp };
+
+/** Keyed by `Inflection.pattern`. The first that matches a present applies. */
+export const PRESENT_RULES: Record<string, PresentRule> = {
+  verb_eta: { rule: [/(αω|αομαι)$/, presents.CONTRACT_ETA], base: /^(ζ|χρ|διψ|πειν)α[ωο]/ },
+  verb_alpha: { rule: [/(αω|αομαι)$/, presents.CONTRACT_ALPHA] },
+  verb_monosyllabic: {
+    rule: [/(εω|εομαι)$/, presents.MONOSYLLABIC_EPSILON],
+    base: /^(πλ|πν|ρ|θ|χ|δ|ν|ζ|τρ)ε(ω|ομαι)$/,
+  },
+  verb_epsilon: { rule: [/(εω|εομαι)$/, presents.CONTRACT_EPSILON] },
+  verb_omicron: { rule: [/(οω|οομαι)$/, presents.CONTRACT_OMICRON] },
+  verb_mi_omicron: { rule: [/διδ(ωμι|ομαι)$/, presents.ATHEMATIC_OMICRON] },
+  verb_mi_epsilon: { rule: [/(?:τιθ|ι)(ημι|εμαι)$/, presents.ATHEMATIC_EPSILON] },
+  verb_mi_deponent: {
+    rule: [/(?:δυν|επιστ|κρεμ|αγ|ερ)(αμαι)$/, presents.ATHEMATIC_DEPONENT],
+  },
+  verb_mi_alpha: { rule: [/(ημι|αμαι)$/, presents.ATHEMATIC_ALPHA] },
+  verb_mi_upsilon: { rule: [/[νλ](υμι|υμαι)$/, presents.ATHEMATIC_UPSILON] },
+  verb_omega: { rule: [/(ω|ομαι)$/, presents.THEMATIC] },
 };
+
+/** The `Inflection.pattern` of a decomposed present without its prefixes. */
+export function findPresentPattern(present: string): string | undefined {
+  const letters = getLetters(present);
+  return Object.entries(PRESENT_RULES).find(
+    ([, { rule, base }]) => rule[0].test(letters) && (base?.test(letters) ?? true),
+  )?.[0];
+}
 
 /** A future has the endings of a present, without subjunctive and imperative. */
 function deriveFuture(present: { active: EndingTable; middle: EndingTable }): Conjugation {

@@ -1,10 +1,12 @@
+import { memoizeBounded } from "../bounded-cache";
 import type { FormReading } from "../check/language-engine";
 import { formatTag } from "../tags";
-import { memoizeBounded } from "./bounded-cache";
+import { hasAccent } from "./accent";
 import { listSpellings } from "./elision";
 import { keepMostPrecise, type Match, matchEntry, PRECISION } from "./entry";
 import { findCompoundsByForm } from "./lexicon/compounds";
 import { findEntriesByStem, getEntryRank } from "./lexicon/lexicon";
+import { isCapitalized } from "./spelling";
 
 /** No Greek word is longer, and a search takes more than linear time. */
 export const MAX_WORD_LENGTH = 60;
@@ -22,8 +24,10 @@ const FEATURE_PENALTIES: Partial<Record<string, number>> = {
 };
 const RARE_PENALTY = 6;
 
-function isRare({ isRare, features }: Match): boolean {
-  return isRare || features.number === "du" || (features.case === "voc" && "mood" in features);
+/** An accent that differs more often shows another word than a misprint. */
+function isRare({ isRare, features, precision, spelling }: Match): boolean {
+  if (isRare || (precision !== PRECISION.exact && hasAccent(spelling.key))) return true;
+  return features.number === "du" || (features.case === "voc" && features.mood !== undefined);
 }
 
 function getPenalty(match: Match): number {
@@ -47,21 +51,30 @@ function isListed({ entry }: Match): boolean {
   return entry.lexeme.paradigmSource === "lexicon";
 }
 
+/** The matches that pass `test`, or all of them when none does. */
+function preferMatches(matches: Match[], test: (match: Match) => boolean): Match[] {
+  return matches.some(test) ? matches.filter(test) : matches;
+}
+
 /** The cells of the lexicon that a surface matches best, likeliest first. */
 export const searchLexicon = memoizeBounded((surface): Match[] => {
   if (surface.length > MAX_WORD_LENGTH) return [];
-  const matches = keepMostPrecise(
-    listSpellings(surface).flatMap((spelling) =>
+  const candidates = listSpellings(surface)
+    .flatMap((spelling) =>
       [...findEntriesByStem(spelling.letters), ...findCompoundsByForm(spelling)].flatMap((entry) =>
         matchEntry(entry, spelling),
       ),
-    ),
-  );
+    )
+    .filter((match) => match.precision === PRECISION.exact || (isListed(match) && !match.isRare));
   // Prefixes combine freely, so an unlisted compound is only a last resort.
-  return sortMatches(matches.some(isListed) ? matches.filter(isListed) : matches);
+  const listed = preferMatches(keepMostPrecise(candidates), isListed);
+  const isName = isCapitalized(surface);
+  return sortMatches(
+    preferMatches(listed, ({ entry }) => entry.traits.includes("proper") === isName),
+  );
 });
 
-/** True when the surface, with its accent, is a usual form of a listed word. */
+/** True when the surface, with its accent, is a form of a listed word. */
 export function isListedForm(surface: string): boolean {
   return searchLexicon(surface).some(
     (match) => match.precision === PRECISION.exact && isListed(match),

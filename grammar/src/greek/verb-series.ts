@@ -8,6 +8,7 @@ import { declineStem } from "./nominal-series";
 import { attachPrefixes, parsePrefixSplit, type PrefixSplit } from "./prefixes";
 import {
   AORIST_RULES,
+  findPresentPattern,
   listPerfectMiddleRules,
   parsePrincipalPart,
   PASSIVE_RULES,
@@ -152,7 +153,7 @@ function buildFuturePerfect(perfect: PrincipalPart, isRare: boolean): FormSeries
   }
   if (!/^h?(τεθνηκ|εστηκ)$/.test(perfect.stem)) return [];
   const part = { ...perfect, stem: perfect.stem.replace(/κ$/, "ξ") };
-  return createSeries(part, SIGMATIC_FUTURE.active, { tense: "futperf", voice: "act" });
+  return createSeries(part, SIGMATIC_FUTURE.active, { tense: "futperf", voice: "act" }, isRare);
 }
 
 /** `stem` ends in the τ of -τέος and -τός. Few verbs have the latter, so it is never shown. */
@@ -208,10 +209,9 @@ export function buildVerbSeries(inflection: Inflection): FormSeries[] {
   const { pattern, stems } = inflection;
   const split = parsePrefixSplit(stems);
   const lemma = decompose(parseVariants(stems.present)[0]?.text ?? "");
-  const lemmaRule = PRESENT_RULES[pattern];
   const presents = parsePrincipalPart(stems.present, split, (form) => {
-    if (form !== lemma) return Object.values(PRESENT_RULES);
-    return lemmaRule ? [lemmaRule] : [];
+    const presentRule = PRESENT_RULES[form === lemma ? pattern : (findPresentPattern(form) ?? "")];
+    return presentRule ? [presentRule.rule] : [];
   });
   const futures = parsePrincipalPart(stems.future, split, (form) => [
     selectFutureRule(form, lemma),

@@ -57,10 +57,12 @@ export const ADJECTIVE_OXYTONE_US: EndingTable = {
 
 /** ἥμισυς */
 export const ADJECTIVE_US: EndingTable = {
-  ...ADJECTIVE_OXYTONE_US,
   "m sg": "υς εος/[ους] ει υν υ",
+  "f sg": "εια ειᾱς ειᾳ ειαν εια",
   "n sg": "υ εος/[ους] ει υ υ",
   "m/n du": "εε εοιν",
+  "f du": "ειᾱ ειαιν",
   "m pl": "εις εων εσι(ν) εις/[εας] εις",
+  "f pl": "ειαι ειῶν ειαις ειᾱς ειαι",
   "n pl": "εα/[η] εων εσι(ν) εα/[η] εα",
 };

@@ -44,13 +44,13 @@ export const SECOND_NEUTER: EndingTable = {
 /** νοῦς */
 export const SECOND_CONTRACT: EndingTable = {
   sg: "ους ου ῳ ουν ου",
-  du: "ω̆ οιν",
+  du: "ω οιν",
   pl: "οι ων οις ους οι",
 };
 /** ὀστοῦν */
 export const SECOND_CONTRACT_NEUTER: EndingTable = {
   sg: "ουν ου ῳ ουν ουν",
-  du: "ω̆ οιν",
+  du: "ω οιν",
   pl: "ᾱ ων οις ᾱ ᾱ",
 };
 /** εὔνουν, whose plural does not contract */
@@ -147,6 +147,12 @@ export const THIRD_OXYTONE_US: EndingTable = {
   sg: "ύς ύος ύϊ ύν ύ",
   du: "ύε ύοιν",
   pl: "ύες ύων ύσι(ν) ῦς/[ύας] ύες",
+};
+/** μῦς */
+export const THIRD_MONOSYLLABLE_US: EndingTable = {
+  sg: "ῦς υός υΐ ῦν ῦ",
+  du: "ύε υοῖν",
+  pl: "ύες υῶν υσί(ν) ῦς/[ύας] ύες",
 };
 /** βότρυς */
 export const THIRD_US: EndingTable = {

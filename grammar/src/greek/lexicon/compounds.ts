@@ -1,6 +1,6 @@
+import { memoizeBounded } from "../../bounded-cache";
 import type { Lexeme } from "../../types";
 import { removeAccent } from "../accent";
-import { memoizeBounded } from "../bounded-cache";
 import type { Spelling } from "../elision";
 import { appendToIndex, createEntry, type Entry, matchEntry } from "../entry";
 import { createCompoundVerb } from "../paradigm/compound-verb";

@@ -8,9 +8,11 @@ function listForms(allSeries: FormSeries[], cell: Features): string[] {
   return allSeries
     .filter((series) => (series.features.degree ?? "pos") === cell.degree)
     .filter((series) => areFeaturesCompatible(series.features, cell))
-    .flatMap((series) => {
+    .flatMap((series, index) => {
       const ending = series.endings.find(({ features }) => areFeaturesCompatible(features, cell));
-      return ending ? compose(buildForm(series, ending)) : [];
+      if (ending === undefined) return [];
+      const form = compose(buildForm(series, ending));
+      return series.isRare && index > 0 ? `[${form}]` : form;
     });
 }
 

@@ -2,8 +2,9 @@ import type { Inflection } from "../../types";
 import { listAugmentedStems, listReduplicatedStems } from "../augment";
 import { parseVariants } from "../ending-table";
 import { attachPrefixes, formatPrefixSplit, type PrefixSplit } from "../prefixes";
+import { findPresentPattern } from "../principal-parts";
 import { decompose, dropLetters, getLetters } from "../spelling";
-import { findPresentPattern, listPresentSplits } from "./verb-paradigm";
+import { listPresentSplits } from "./verb-paradigm";
 
 const LABIAL_PARTS = "ψω ψα φα μμαι φθην";
 const VELAR_PARTS = "ξω ξα χα γμαι χθην";

@@ -55,7 +55,9 @@ export function parseModelParadigm(claim: WordClaim): Inflection | undefined {
 
   const traits = [...inflection.traits];
   // The citations of the other patterns have a form whose accent shows the length.
-  const hidesLength = /^(verb|first|class2_(on|comparative|es))_/.test(inflection.pattern);
+  const hidesLength = /^(verb|first|class2_(on|comparative|es))_|monosyllable(_neuter)?$/.test(
+    inflection.pattern,
+  );
   if (hidesLength && !SHORT_VOWEL_SUFFIX.test(lemmaLetters)) traits.push("unknown_length");
   if (isCapitalized(lemma) && claim.pos !== "verb") traits.push("proper");
   if (isCapitalized(lemma) && claim.pos === "noun" && claim.number === "sg")

@@ -1,7 +1,7 @@
 import type { Inflection } from "../../types";
-import { getAccentPosition, hasAccent } from "../accent";
+import { addAccentMark, countSyllables, getAccentPosition, hasAccent } from "../accent";
 import { type NominalPatternId, retractStemAccent } from "../nominal-series";
-import { CIRCUMFLEX, compose, dropLetters, getLetters } from "../spelling";
+import { ACUTE, CIRCUMFLEX, compose, dropLetters, getLetters } from "../spelling";
 import {
   buildAccusativeInNu,
   buildDativePlural,
@@ -24,6 +24,11 @@ function selectAlphaPattern(nominative: string): NominalPatternId {
 
 function selectEsPattern(nominative: string): NominalPatternId {
   return /(τ|περσ|σκυθ|πωλ|μετρ|τριβ)ησ$/.test(getLetters(nominative)) ? "first_tes" : "first_es";
+}
+
+function selectUsPattern(nominative: string): NominalPatternId {
+  if (countSyllables(nominative) === 1) return "third_monosyllable_us";
+  return getAccentPosition(nominative) === 0 ? "third_oxytone_us" : "third_us";
 }
 
 const SINGULAR_RULES: VowelRule[] = [
@@ -49,7 +54,7 @@ const SINGULAR_RULES: VowelRule[] = [
   ["ισ", "εωσ", "third_is"],
   ["υσ", "εωσ", "third_apophonic_us"],
   ["υ", "εωσ", "third_u"],
-  ["υσ", "υοσ", (word) => (getAccentPosition(word) === 0 ? "third_oxytone_us" : "third_us")],
+  ["υσ", "υοσ", selectUsPattern],
   ["ηρ", "ροσ", "third_apophonic"],
 ];
 
@@ -66,10 +71,6 @@ function listOwnForms(pattern: NominalPatternId, nominative: string): Record<str
   if (pattern === "third_apophonic") {
     const vocative = `${retractStemAccent(dropLetters(nominative, 2))}ερ`;
     return { "=nom sg": nominative, "=voc sg": vocative.replace("η\u0301", "η\u0342") };
-  }
-  if (pattern === "third_oxytone_us" && nominative.includes(CIRCUMFLEX)) {
-    const stem = dropLetters(nominative, 1);
-    return { "=nom sg": `${stem}-σ`, "=acc sg": `${stem}-ν`, "=voc sg": stem };
   }
   return {};
 }
@@ -109,7 +110,11 @@ function findConsonantDeclension(
 ): Declension | undefined {
   if (!getLetters(genitive).endsWith("οσ")) return undefined;
   const stem = dropLetters(expandAbbreviation(nominative, genitive), 2);
-  const stems = { stem, "=dat pl": buildDativePlural(stem) };
+  // A genitive accented on its ending (νυκτός) marks a monosyllabic stem (νύκτα).
+  const accentedStem = hasAccent(stem)
+    ? stem
+    : addAccentMark(stem, countSyllables(stem) - 1, ACUTE);
+  const stems = { stem: accentedStem, "=dat pl": buildDativePlural(stem) };
   if (isNeuter) {
     return {
       pattern: hasAccent(stem) ? "third_neuter" : "third_monosyllable_neuter",

@@ -3,7 +3,7 @@ import { listNuclei, removeAccent } from "../accent";
 import { listAugmentedStems } from "../augment";
 import { parseVariants } from "../ending-table";
 import { detachPrefixes, formatPrefixSplit, listPrefixSplits, type PrefixSplit } from "../prefixes";
-import { PRESENT_RULES } from "../principal-parts";
+import { findPresentPattern } from "../principal-parts";
 import { CIRCUMFLEX, decompose, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
 
 /** The keys of `Inflection.stems` that a citation shows, in school order. */
@@ -77,16 +77,11 @@ function findPrefixSplit(present: string, pastForm: string): PrefixSplit | undef
       if (prefixes.length === 0) return true;
       const past = detachPrefixes({ prefixes, base }, removeAccent(pastForm));
       if (past.prefixes.length < prefixes.length) return false;
-      if (!startsWithVowel(base)) return /^h?[εη]/.test(past.base);
+      if (!startsWithVowel(base)) return /^h?ε/.test(past.base);
       const augments = listAugmentedStems(base).map(getFirstVowel);
-      return /^h?ε/.test(past.base) || augments.includes(getFirstVowel(past.base));
+      // A few vowels take the syllabic augment: ἀνέῳξα.
+      return /^h?ε[αιω]/.test(past.base) || augments.includes(getFirstVowel(past.base));
     });
-}
-
-/** The `Inflection.pattern` of a present without its prefixes. */
-export function findPresentPattern(base: string): string | undefined {
-  const letters = getLetters(base);
-  return Object.entries(PRESENT_RULES).find(([, [expression]]) => expression.test(letters))?.[0];
 }
 
 /**
