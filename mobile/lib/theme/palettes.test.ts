@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { DARK_PALETTE, LIGHT_PALETTE } from "./palettes";
 
 const WCAG_AA_CONTRAST = 4.5;
+const WCAG_NON_TEXT_CONTRAST = 3;
 
 function computeLuminance(hexColor: string) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -21,12 +22,7 @@ describe.each([
   ["dark", DARK_PALETTE],
 ])("the %s palette", (_name, palette) => {
   const fills = [palette.accent, palette.success, palette.warning, palette.danger];
-  const textColors = [
-    palette.text,
-    palette.textMuted,
-    ...fills,
-    ...Object.values(palette.categories),
-  ];
+  const textColors = [palette.text, palette.textMuted, ...fills];
 
   test.each([
     "page",
@@ -39,6 +35,14 @@ describe.each([
   ] as const)("every text colour is readable on %s", (background) => {
     expect(
       textColors.filter((color) => computeContrast(color, palette[background]) < WCAG_AA_CONTRAST),
+    ).toEqual([]);
+  });
+
+  test("every category colour stands out on a surface", () => {
+    expect(
+      Object.values(palette.categories).filter(
+        (color) => computeContrast(color, palette.surface) < WCAG_NON_TEXT_CONTRAST,
+      ),
     ).toEqual([]);
   });
 

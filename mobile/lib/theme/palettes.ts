@@ -19,7 +19,7 @@ export type Palette = {
   danger: string;
   dangerSoft: string;
   scrim: string;
-  /** Distinguishes constructions and chart series. Each is readable as text. */
+  /** The underlines of constructions. Never used for text. */
   categories: Record<"blue" | "teal" | "orange" | "violet" | "green" | "brown", string>;
 };
 
@@ -42,12 +42,12 @@ export const LIGHT_PALETTE: Palette = {
   dangerSoft: "#FCE6E3",
   scrim: "rgba(20, 16, 24, 0.5)",
   categories: {
-    blue: "#1A5FB8",
-    teal: "#006F73",
-    orange: "#AD4500",
-    violet: "#6443C4",
-    green: "#3F6E12",
-    brown: "#7A5636",
+    blue: "#1F78E6",
+    teal: "#00949B",
+    orange: "#E2620A",
+    violet: "#A445DE",
+    green: "#47961B",
+    brown: "#6F5A45",
   },
 };
 
