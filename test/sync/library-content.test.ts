@@ -64,6 +64,7 @@ test("the export applies corrections and keeps what they replaced", async () => 
 
   expect(exported.wholeTranslation).toMatch(/^La donzella/);
   expect(exported.sentences[0].tokens[0].lemma).toBe("puellula");
+  expect(exported.vocabulary[0].lemma).toBe("puellula");
   expect(exported.sentences[0].replaced).toEqual({
     translation: generated.translation,
     tokens: [generated.tokens[0]],

@@ -1,6 +1,8 @@
 const DATE_FORMATS = {
   /** "8 gen" */
   short: { day: "numeric", month: "short" },
+  /** "8 gen 2027" */
+  medium: { day: "numeric", month: "short", year: "numeric" },
   /** "8 gennaio 2027" */
   long: { day: "numeric", month: "long", year: "numeric" },
   /** "gennaio 2027" */

@@ -1,9 +1,9 @@
 import type { Passage, StudyAttempt, Token } from "@chiosa/contract";
-import { createLookupKey, type ConstructionType } from "@chiosa/grammar";
+import { createLookupKey, type ConstructionType, type Language } from "@chiosa/grammar";
 import { groupBy } from "./group-by";
 import { defineIndex } from "./passage-index";
 
-/** One lemma of one passage. A tuple, since a library holds about 100,000 of them. */
+/** One meaning of a lemma in one passage. A tuple, since a library holds about 100,000 of them. */
 export type LemmaUse = [
   lookupKey: string,
   lemma: string,
@@ -21,18 +21,21 @@ export type LearningDocument = {
   attempts: Pick<StudyAttempt, "score" | "createdAt">[];
 };
 
-export function buildLearningDocument(passage: Passage): LearningDocument {
-  const { language, sentences, studyAttempts } = passage;
-  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+export function listLemmaUses(language: Language, sentences: { tokens: Token[] }[]): LemmaUse[] {
   const tokenGroups = groupBy(
-    tokens,
+    sentences.flatMap(({ tokens }) => tokens),
     ({ lemma, paradigm, meaning }) => `${lemma}|${paradigm}|${meaning}`,
   );
+  return [...tokenGroups.values()].map((group) => {
+    const { lemma, pos, paradigm, meaning } = group[0];
+    return [createLookupKey(language, lemma), lemma, pos, paradigm, meaning, group.length];
+  });
+}
+
+export function buildLearningDocument(passage: Passage): LearningDocument {
+  const { language, sentences, studyAttempts } = passage;
   return {
-    lemmaUses: [...tokenGroups.values()].map((group) => {
-      const { lemma, pos, paradigm, meaning } = group[0];
-      return [createLookupKey(language, lemma), lemma, pos, paradigm, meaning, group.length];
-    }),
+    lemmaUses: listLemmaUses(language, sentences),
     constructionTypes: sentences.flatMap(({ constructions }) =>
       constructions.map(({ type }) => type),
     ),

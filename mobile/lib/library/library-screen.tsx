@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import { IconButton } from "@/lib/components/icon-button";
 import { Screen } from "@/lib/components/screen";
 import { TabHeader } from "@/lib/components/top-bar";
+import { RenameDialog } from "@/lib/passage/actions/rename-dialog";
 import type { CatalogEntry } from "@/lib/store/catalog-entry";
 import { selectEntries } from "@/lib/store/selectors";
 import { useUserSelector } from "@/lib/store/store-context";
@@ -105,6 +106,9 @@ export function LibraryScreen(): ReactNode {
           onDelete={() => confirmDelete(overlay.entry)}
           onClose={closeOverlay}
         />
+      )}
+      {overlay?.type === "rename" && (
+        <RenameDialog passage={overlay.entry} onClose={closeOverlay} />
       )}
       {overlay?.type === "delete" && (
         <DeletePassageDialog passage={overlay.entry} onClose={closeOverlay} />

@@ -1,9 +1,15 @@
 // Writes the file that docs/export-format.md describes.
-import { applyCorrections, type Passage, type Sentence } from "@chiosa/contract";
+import {
+  applyCorrections,
+  type Passage,
+  type Sentence,
+  type VocabularyEntry,
+} from "@chiosa/contract";
 import { selectEntries, selectEntriesById } from "../../store/selectors";
 import { StorageError } from "../../store/storage-error";
 import type { UserSession } from "../../store/user-session";
 import { getTypedText } from "../../sync/mutation";
+import { listLemmaUses } from "../learning-index";
 
 const EXPORT_FORMAT = { format: "chiosa-library", version: 1 };
 
@@ -12,7 +18,8 @@ type ExportedSentence = Omit<Sentence, "translationCorrection" | "wordCorrection
   replaced: { translation: string | null } & Pick<Sentence, "tokens">;
 };
 
-type ExportedPassage = Omit<Passage, "revision" | "progress" | "sentences"> & {
+type ExportedPassage = Omit<Passage, "revision" | "progress" | "sentences" | "vocabulary"> & {
+  vocabulary: Pick<VocabularyEntry, "lemma" | "pos" | "paradigm" | "meaning" | "count">[];
   sentences: ExportedSentence[];
 };
 
@@ -32,7 +39,10 @@ function exportPassage({ revision, progress, ...passage }: Passage): ExportedPas
   const sentences = passage.sentences.map(exportSentence);
   const translations = sentences.map(({ translation }) => translation);
   const wholeTranslation = passage.wholeTranslation === null ? null : translations.join(" ");
-  return { ...passage, sentences, wholeTranslation };
+  const vocabulary = listLemmaUses(passage.language, sentences).map(
+    ([, lemma, pos, paradigm, meaning, count]) => ({ lemma, pos, paradigm, meaning, count }),
+  );
+  return { ...passage, sentences, wholeTranslation, vocabulary };
 }
 
 /** Reads and appends one passage at a time. Rejects if a passage is unreadable. */

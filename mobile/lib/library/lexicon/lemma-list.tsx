@@ -21,6 +21,8 @@ import {
   type LexiconOrder,
 } from "./lexicon";
 
+const MAX_ROW_SENSES = 2;
+
 const LemmaRow = memo(function LemmaRow(props: {
   language: Language;
   item: LexiconItem;
@@ -29,8 +31,6 @@ const LemmaRow = memo(function LemmaRow(props: {
   const { colors } = useTheme();
   const { language } = props;
   const { lemma, senses, count } = props.item;
-  const paradigm = senses[0]?.paradigm ?? lemma;
-  const meanings = new Set(senses.flatMap((sense) => sense.meanings));
   return (
     <Touchable
       role="link"
@@ -38,13 +38,17 @@ const LemmaRow = memo(function LemmaRow(props: {
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
     >
       <View style={styles.texts}>
-        <AppText variant="ancientSmall" color="textMuted" numberOfLines={2}>
-          <AppText variant="ancientStrong">{lemma}</AppText>
-          {paradigm.startsWith(lemma) ? paradigm.slice(lemma.length) : ` ${paradigm}`}
-        </AppText>
-        <AppText variant="caption" numberOfLines={1}>
-          {[...meanings].join("; ")}
-        </AppText>
+        {senses.slice(0, MAX_ROW_SENSES).map(({ pos, paradigm, meanings }) => (
+          <View key={`${pos}|${paradigm}`}>
+            <AppText variant="ancientSmall" color="textMuted" numberOfLines={2}>
+              <AppText variant="ancientStrong">{lemma}</AppText>
+              {paradigm.startsWith(lemma) ? paradigm.slice(lemma.length) : ` ${paradigm}`}
+            </AppText>
+            <AppText variant="caption" numberOfLines={1}>
+              {meanings.join("; ")}
+            </AppText>
+          </View>
+        ))}
       </View>
       <AppText variant="caption" color="textMuted">
         {t("lexicon.frequency", { count })}

@@ -1,21 +1,59 @@
 import { PASSAGE_STATUSES } from "@chiosa/contract";
 import { LANGUAGES } from "@chiosa/grammar";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Button } from "@/lib/components/button";
+import { Chip } from "@/lib/components/chip";
 import { Sheet } from "@/lib/components/sheet";
 import type { CatalogEntry } from "@/lib/store/catalog-entry";
 import { SPACING } from "@/lib/theme/theme";
 import { FilterChips, type FilterProps } from "./filter-chips";
 import { filterEntries, listAuthors, listConstructionTypes, type FilterChoice } from "./filters";
 
+const COLLAPSED_CHOICE_COUNT = 4;
+
+type Group = { title: string; choices: FilterChoice[] };
+
+/** A long group starts collapsed to its first choices and the selected one. */
+function FilterGroup({ title, choices, filters, onChange }: Group & FilterProps): ReactNode {
+  const { t } = useTranslation("library");
+  const [isExpanded, setIsExpanded] = useState(choices.length <= COLLAPSED_CHOICE_COUNT + 2);
+  const shownChoices = choices.filter(
+    ({ name, value }, index) =>
+      isExpanded || index < COLLAPSED_CHOICE_COUNT || filters[name] === value,
+  );
+
+  if (choices.length === 0) return null;
+  return (
+    <View>
+      <AppText role="heading" variant="captionStrong" color="textMuted">
+        {title}
+      </AppText>
+      <View style={styles.row}>
+        <FilterChips
+          choices={shownChoices}
+          selectedIcon="check"
+          filters={filters}
+          onChange={onChange}
+        />
+        {!isExpanded && (
+          <Chip
+            label={t("filters.more", { count: choices.length - shownChoices.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
 type Props = FilterProps & { entries: CatalogEntry[]; onClose: () => void };
 
 export function FilterSheet({ entries, filters, onChange, onClose }: Props): ReactNode {
   const { t } = useTranslation("library");
-  const groups: { title: string; choices: FilterChoice[] }[] = [
+  const groups: Group[] = [
     {
       title: t("filters.language"),
       choices: LANGUAGES.map((value) => ({ name: "language", value })),
@@ -40,23 +78,9 @@ export function FilterSheet({ entries, filters, onChange, onClose }: Props): Rea
   return (
     <Sheet title={t("filters.title")} onClose={onClose}>
       <View style={styles.body}>
-        {groups
-          .filter(({ choices }) => choices.length > 0)
-          .map(({ title, choices }) => (
-            <View key={title}>
-              <AppText role="heading" variant="captionStrong" color="textMuted">
-                {title}
-              </AppText>
-              <View style={styles.row}>
-                <FilterChips
-                  choices={choices}
-                  selectedIcon="check"
-                  filters={filters}
-                  onChange={onChange}
-                />
-              </View>
-            </View>
-          ))}
+        {groups.map((group) => (
+          <FilterGroup key={group.title} {...group} filters={filters} onChange={onChange} />
+        ))}
         <View style={styles.row}>
           <Button variant="text" label={t("filters.clear")} onPress={() => onChange({})} />
           <Button

@@ -1,6 +1,7 @@
 import type { PassageStatus } from "@chiosa/contract";
 import type { ConstructionType, Language } from "@chiosa/grammar";
 import type { CatalogEntry } from "../../store/catalog-entry";
+import { groupBy } from "../group-by";
 
 /** An absent filter lets every passage through. */
 export type Filters = {
@@ -37,12 +38,17 @@ export function filterEntries(entries: CatalogEntry[], filters: Filters): Catalo
   );
 }
 
-/** Spellings that differ only in case are one author. */
+/** The distinct `values`, most frequent first. Spellings that differ only in case are one value. */
+function sortByFrequency<Value extends string>(values: Value[]): Value[] {
+  return [...groupBy(values, (value) => value.toLowerCase()).values()]
+    .sort((first, second) => second.length - first.length)
+    .map(([value]) => value);
+}
+
 export function listAuthors(entries: CatalogEntry[]): string[] {
-  const authors = new Map(entries.map(({ author }) => [author.toLowerCase(), author]));
-  return [...authors.values()].filter(Boolean).sort(new Intl.Collator("it").compare);
+  return sortByFrequency(entries.map(({ author }) => author).filter(Boolean));
 }
 
 export function listConstructionTypes(entries: CatalogEntry[]): ConstructionType[] {
-  return [...new Set(entries.flatMap(({ constructionTypes }) => constructionTypes))].sort();
+  return sortByFrequency(entries.flatMap(({ constructionTypes }) => constructionTypes));
 }

@@ -32,7 +32,7 @@ export const PassageList = memo(function PassageList(props: Props): ReactNode {
   const { colors } = useTheme();
   const refresh = useAsyncAction(useUserSession().engine.runCycle);
   const items = useMemo(() => buildListItems(sortedEntries, order), [sortedEntries, order]);
-  const dateFormat = order === "alphabetical" ? "long" : "short";
+  const dateFormat = order === "alphabetical" ? "medium" : "short";
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === "passage") {

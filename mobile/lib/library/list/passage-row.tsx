@@ -25,7 +25,7 @@ const STATUS_BADGES: Record<Exclude<PassageStatus, "ready">, { tone: Tone; icon:
 type Props = PropsWithChildren<{
   entry: CatalogEntry;
   /** Under a month heading the date needs no year. */
-  dateFormat: "short" | "long";
+  dateFormat: "short" | "medium";
   /** `children` are the model's text. */
   isGenerated?: boolean;
   onPress: () => void;
@@ -45,7 +45,7 @@ export function PassageRow(props: Props): ReactNode {
   const details = [
     entry.author,
     formatDate(entry.createdAt, dateFormat),
-    status === "ready" && t("status.ready"),
+    status === "ready" && t(isNotDownloaded(entry) ? "row.notDownloaded" : "status.ready"),
   ];
 
   return (
@@ -60,6 +60,15 @@ export function PassageRow(props: Props): ReactNode {
               <Icon name="favorite" size={17} color={colors.accent} />
             </View>
           )}
+          {lastScore !== null && (
+            <View style={styles.score}>
+              <Badge
+                label={t("row.score", { score: lastScore })}
+                icon="study"
+                tone={getScoreTone(lastScore)}
+              />
+            </View>
+          )}
         </View>
         {children ?? (
           <AppText variant="ancientSmall" color="textMuted" numberOfLines={1}>
@@ -72,15 +81,7 @@ export function PassageRow(props: Props): ReactNode {
             {details.filter(Boolean).join(" · ")}
           </AppText>
           {status !== "ready" && <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} />}
-          {lastScore !== null && (
-            <Badge
-              label={t("row.score", { score: lastScore })}
-              icon="study"
-              tone={getScoreTone(lastScore)}
-            />
-          )}
           {isWaiting && <Badge label={t("row.pending")} icon="sync" tone="warning" />}
-          {isNotDownloaded(entry) && <Badge label={t("row.notDownloaded")} icon="download" />}
           {isGenerated && <ProvenanceBadge provenance="generated" />}
         </View>
       </Touchable>
@@ -103,6 +104,7 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: 2, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
   titleLine: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  score: { marginLeft: "auto", paddingLeft: SPACING.xs },
   shrinking: { flexShrink: 1 },
   details: {
     flexDirection: "row",

@@ -16,7 +16,7 @@ export type RowHandlers = {
   onDelete: (entry: CatalogEntry) => void;
 };
 
-type Props = RowHandlers & { entry: CatalogEntry; dateFormat: "short" | "long" };
+type Props = RowHandlers & { entry: CatalogEntry; dateFormat: "short" | "medium" };
 
 /** A row of the library. A swipe to the left reveals its delete button. */
 export const SwipeableRow = memo(function SwipeableRow(props: Props): ReactNode {

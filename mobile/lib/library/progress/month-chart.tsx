@@ -10,7 +10,7 @@ const BAR_LENGTH = 140;
 /** The width per unit of font scale that twelve labelled columns need. */
 const MIN_COLUMNS_WIDTH = 330;
 
-export type MonthBar = { timestamp: string; value: number | null; color: string };
+export type MonthBar = { timestamp: string; value: number | null };
 
 /** Columns side by side; with large text they no longer fit and become rows. */
 export function MonthChart({ bars, maxValue }: { bars: MonthBar[]; maxValue: number }): ReactNode {
@@ -21,10 +21,10 @@ export function MonthChart({ bars, maxValue }: { bars: MonthBar[]; maxValue: num
 
   return (
     <View style={hasColumns ? styles.columns : styles.rows}>
-      {bars.map(({ timestamp, value, color }) => {
+      {bars.map(({ timestamp, value }) => {
         const month = formatDate(timestamp, "month");
         const length = Math.max(2, ((value ?? 0) / maxValue) * BAR_LENGTH);
-        const backgroundColor = value ? color : colors.hairline;
+        const backgroundColor = value ? colors.accent : colors.hairline;
         return (
           <View
             key={timestamp}

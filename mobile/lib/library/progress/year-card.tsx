@@ -4,8 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Card } from "@/lib/components/card";
 import { IconButton } from "@/lib/components/icon-button";
-import { useTheme } from "@/lib/contexts/theme-context";
-import { getScoreTone } from "@/lib/theme/score-tone";
 import { SPACING } from "@/lib/theme/theme";
 import { formatSchoolYear, getMonthTimestamp } from "../school-year";
 import { MonthChart, type MonthBar } from "./month-chart";
@@ -22,7 +20,6 @@ export function YearCard({
   metric: Metric;
 }): ReactNode {
   const { t } = useTranslation("library");
-  const { colors } = useTheme();
   const [yearsBack, setYearsBack] = useState(0);
   const year = years.at(-1 - yearsBack) ?? years[0];
   if (!year) return null;
@@ -35,7 +32,6 @@ export function YearCard({
     return {
       timestamp: getMonthTimestamp({ schoolYear, monthIndex }),
       value: isScore ? value : value || null,
-      color: colors[isScore ? getScoreTone(value ?? 0) : "accent"],
     };
   });
 

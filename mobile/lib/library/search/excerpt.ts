@@ -1,7 +1,8 @@
 import { createSearchKey, splitWords, type Language, type TextSpan } from "@chiosa/grammar";
 import type { LineMatch } from "./search-library";
 
-/** The most characters kept before the first match, so that it falls on the first row. */
+/** In characters: what two rows hold on a small phone, and what one row holds before a word. */
+const VISIBLE_LENGTH = 60;
 const LEADING_CONTEXT_LENGTH = 28;
 const EXCERPT_LENGTH = 200;
 
@@ -28,8 +29,8 @@ export function createExcerpt(language: Language, match: LineMatch, terms: strin
   const text = match.line[match.side].replace(/\s/g, " ");
   const words = findMatchedWords(language, match, terms);
   const firstStart = words[0]?.start ?? 0;
-  const contextStart = text.indexOf(" ", firstStart - LEADING_CONTEXT_LENGTH) + 1;
-  const start = firstStart > LEADING_CONTEXT_LENGTH ? Math.min(contextStart, firstStart) : 0;
+  const cutOffset = Math.min(firstStart - LEADING_CONTEXT_LENGTH, text.length - VISIBLE_LENGTH);
+  const start = cutOffset > 0 ? Math.min(text.indexOf(" ", cutOffset) + 1, firstStart) : 0;
   const end = start + EXCERPT_LENGTH;
   const prefix = start > 0 ? "…" : "";
   const shift = prefix.length - start;

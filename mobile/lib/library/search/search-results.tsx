@@ -19,7 +19,7 @@ const ResultRow = memo(function ResultRow(props: RowProps & SearchResult): React
   return (
     <PassageRow
       entry={entry}
-      dateFormat="long"
+      dateFormat="medium"
       isGenerated={match?.side === "translation" && !match.line.isCorrected}
       onOpenMenu={onOpenMenu}
       onPress={() => openPassage(entry.id, match ? { sentence: match.sentenceIndex } : undefined)}
