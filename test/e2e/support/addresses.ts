@@ -1,4 +1,4 @@
-const basePort = Number(process.env.E2E_BASE_PORT ?? 4190);
+const basePort = Number(process.env.E2E_BASE_PORT ?? 4200);
 
 export const PORTS = {
   PORT: String(basePort),
