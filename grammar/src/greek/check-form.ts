@@ -6,6 +6,8 @@ import {
   createClaimedLexeme,
   createModelEntry,
   findKnownEntries,
+  isListedAs,
+  isListedLemma,
   matchGuessedEntries,
 } from "./claimed-entries";
 import { listSpellings, type Spelling } from "./elision";
