@@ -15,7 +15,7 @@ import { useScaledWidth } from "./use-scaled-width";
 
 /** Below this width the translation stands under the original. */
 const SIDE_BY_SIDE_MIN_WIDTH = 700;
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 250 };
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20 };
 
 type Props = {
   passage: Passage;
@@ -35,10 +35,7 @@ export function ReadingList({
   onSelect,
 }: Props): ReactNode {
   const isWide = useScaledWidth() >= SIDE_BY_SIDE_MIN_WIDTH;
-  const rows = useMemo(
-    () => buildReadingRows(passage.sentences, view, isWide),
-    [passage.sentences, view, isWide],
-  );
+  const rows = useMemo(() => buildReadingRows(passage, view, isWide), [passage, view, isWide]);
   const untranslatedText = getUntranslatedText(passage);
 
   const listRef = useRef<FlatList<ReadingRow>>(null);
@@ -52,13 +49,20 @@ export function ReadingList({
   const initialRowRef = useRef<View>(null);
   const isJumpPending = useRef(initialRowIndex > 0 || selection !== null);
   function jumpToInitialRow(): void {
-    if (isJumpPending.current) void jumpToView(initialRowRef.current);
+    if (isJumpPending.current) void jumpToView(initialRowRef);
     isJumpPending.current = false;
   }
 
+  const position = useRef(initialSentenceIndex);
   const reportPosition = useCallback(
     ({ viewableItems: [firstVisible] }: { viewableItems: ViewToken<ReadingRow>[] }) => {
-      if (firstVisible) onPositionChange(firstVisible.item.sentences[0].index);
+      if (!firstVisible) return;
+      const { sentences } = firstVisible.item;
+      // A paragraph holds several sentences: switching views must not move back to its first.
+      if (!sentences.some(({ index }) => index === position.current)) {
+        position.current = sentences[0].index;
+      }
+      onPositionChange(position.current);
     },
     [onPositionChange],
   );

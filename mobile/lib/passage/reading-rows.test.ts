@@ -3,13 +3,17 @@ import { createSentence } from "../../../test/fixtures/sentences";
 import { buildReadingRows, findRowIndex, type ReadingRow } from "./reading-rows";
 
 const SENTENCES = [0, 1, 2].map((index) => createSentence("a".repeat(250), [], { index }));
+const PASSAGE = {
+  sentences: SENTENCES,
+  sourceText: SENTENCES.map(({ original }) => original).join(" "),
+};
 
 function summarizeRows(rows: ReadingRow[]) {
   return rows.map((row) => `${row.kind} ${row.sentences.map(({ index }) => index).join(",")}`);
 }
 
 test("a narrow whole-text view lists the original before the translation", () => {
-  expect(summarizeRows(buildReadingRows(SENTENCES, "whole", false))).toEqual([
+  expect(summarizeRows(buildReadingRows(PASSAGE, "whole", false))).toEqual([
     "original 0,1",
     "original 2",
     "translation 0,1",
@@ -18,16 +22,24 @@ test("a narrow whole-text view lists the original before the translation", () =>
 });
 
 test("a wide whole-text view has one row a paragraph", () => {
-  expect(summarizeRows(buildReadingRows(SENTENCES, "whole", true))).toEqual([
+  expect(summarizeRows(buildReadingRows(PASSAGE, "whole", true))).toEqual([
     "parallel 0,1",
     "parallel 2",
   ]);
 });
 
 test("a sentence is found in the row of its original", () => {
-  expect(findRowIndex(buildReadingRows(SENTENCES, "whole", false), 2)).toBe(1);
+  expect(findRowIndex(buildReadingRows(PASSAGE, "whole", false), 2)).toBe(1);
 });
 
 test("a sentence index out of range falls back to the first row", () => {
-  expect(findRowIndex(buildReadingRows(SENTENCES, "sentences", false), 9)).toBe(0);
+  expect(findRowIndex(buildReadingRows(PASSAGE, "sentences", false), 9)).toBe(0);
+});
+
+test("a sentence that starts a line of the source starts a paragraph", () => {
+  const sentences = ["Veni.", "Vidi.", "Vici."].map((text, index) =>
+    createSentence(text, [], { index }),
+  );
+  const rows = buildReadingRows({ sentences, sourceText: "Veni. Vidi.\nVici." }, "whole", true);
+  expect(summarizeRows(rows)).toEqual(["parallel 0,1", "parallel 2"]);
 });

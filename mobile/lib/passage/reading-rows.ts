@@ -1,4 +1,4 @@
-import type { Sentence } from "@chiosa/contract";
+import type { Passage, Sentence } from "@chiosa/contract";
 
 export const READING_VIEWS = ["sentences", "whole"] as const;
 export type ReadingView = (typeof READING_VIEWS)[number];
@@ -12,13 +12,16 @@ export type ReadingRow = {
 /** Bounds the size of a row, so that a long passage mounts a part at a time. */
 const PARAGRAPH_MAX_LENGTH = 600;
 
-function groupParagraphs(sentences: Sentence[]): ReadingRow["sentences"][] {
+type PassageText = Pick<Passage, "sentences" | "sourceText">;
+
+function groupParagraphs({ sentences, sourceText }: PassageText): ReadingRow["sentences"][] {
   const paragraphs: ReadingRow["sentences"][] = [];
   let paragraphLength = 0;
   for (const sentence of sentences) {
     const paragraph = paragraphs.at(-1);
     paragraphLength += sentence.original.length;
-    if (paragraph && paragraphLength <= PARAGRAPH_MAX_LENGTH) {
+    const startsLine = sourceText.includes(`\n${sentence.original}`);
+    if (paragraph && !startsLine && paragraphLength <= PARAGRAPH_MAX_LENGTH) {
       paragraph.push(sentence);
     } else {
       paragraphs.push([sentence]);
@@ -29,15 +32,15 @@ function groupParagraphs(sentences: Sentence[]): ReadingRow["sentences"][] {
 }
 
 export function buildReadingRows(
-  sentences: Sentence[],
+  passage: PassageText,
   view: ReadingView,
   isWide: boolean,
 ): ReadingRow[] {
   if (view === "sentences") {
-    return sentences.map((sentence) => ({ kind: "sentence", sentences: [sentence] }));
+    return passage.sentences.map((sentence) => ({ kind: "sentence", sentences: [sentence] }));
   }
   const kinds = isWide ? (["parallel"] as const) : (["original", "translation"] as const);
-  const paragraphs = groupParagraphs(sentences);
+  const paragraphs = groupParagraphs(passage);
   return kinds.flatMap((kind) => paragraphs.map((paragraph) => ({ kind, sentences: paragraph })));
 }
 

@@ -1,6 +1,10 @@
 import { describe, expect, test } from "vitest";
-import { CAESAR_SENTENCE, createSentence } from "../../../test/fixtures/sentences";
-import { findAdjacentWords, getHighlights } from "./selection";
+import {
+  CAESAR_SENTENCE,
+  createConstruction,
+  createSentence,
+} from "../../../test/fixtures/sentences";
+import { findAdjacentConstructions, findAdjacentWords, getHighlights } from "./selection";
 
 describe("getHighlights", () => {
   test("highlights a word, its head and its dependents", () => {
@@ -21,7 +25,11 @@ describe("getHighlights", () => {
 });
 
 describe("findAdjacentWords", () => {
-  const sentences = [CAESAR_SENTENCE, createSentence("Vicit.", ["Vicit"], { index: 1 })];
+  const sentences = [
+    CAESAR_SENTENCE,
+    createConstruction,
+    createSentence("Vicit.", ["Vicit"], { index: 1 }),
+  ];
 
   test("skips the other token of a compound form and crosses into the next sentence", () => {
     expect(findAdjacentWords(sentences, { sentenceIndex: 0, tokenIndex: 6 })).toEqual({
@@ -38,5 +46,17 @@ describe("findAdjacentWords", () => {
   test("the last word has no next word", () => {
     const { next } = findAdjacentWords(sentences, { sentenceIndex: 1, tokenIndex: 0 });
     expect(next).toBeUndefined();
+  });
+});
+
+test("the next construction may lie in the next sentence", () => {
+  const constructions = [createConstruction("finale", [0, 1])];
+  const sentences = [
+    CAESAR_SENTENCE,
+    createSentence("ut vincat", ["ut", "vincat"], { index: 1, constructions }),
+  ];
+  const selection = { sentenceIndex: 0, constructionId: "ablativo_assoluto" };
+  expect(findAdjacentConstructions(sentences, selection)).toEqual({
+    next: { sentenceIndex: 1, constructionId: "finale" },
   });
 });

@@ -44,11 +44,13 @@ export function narrowSelection(
   return sentences.some(({ index }) => index === selection?.sentenceIndex) ? selection : null;
 }
 
+export type AdjacentSelections = { previous?: Selection; next?: Selection };
+
 /** The words before and after `selection`, across sentences. */
 export function findAdjacentWords(
   sentences: Sentence[],
   { sentenceIndex, tokenIndex }: WordSelection,
-): { previous?: WordSelection; next?: WordSelection } {
+): AdjacentSelections {
   let previous: WordSelection | undefined;
   for (const sentence of sentences) {
     const word = sentence.index === sentenceIndex ? findWord(sentence, tokenIndex) : undefined;
@@ -61,4 +63,15 @@ export function findAdjacentWords(
     }
   }
   return { previous };
+}
+
+export function findAdjacentConstructions(
+  sentences: Sentence[],
+  { constructionId }: ConstructionSelection,
+): AdjacentSelections {
+  const selections = sentences.flatMap((sentence) =>
+    sentence.constructions.map(({ id }) => ({ sentenceIndex: sentence.index, constructionId: id })),
+  );
+  const index = selections.findIndex((selection) => selection.constructionId === constructionId);
+  return { previous: selections[index - 1], next: selections[index + 1] };
 }

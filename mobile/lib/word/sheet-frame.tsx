@@ -2,7 +2,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,6 +19,7 @@ import { SHEET_APPEARANCE } from "@/lib/components/sheet";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useHardwareBack } from "@/lib/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/lib/theme/theme";
+import type { AdjacentSelections, Selection } from "./selection";
 
 /** About half of the window, so the text stays visible. Larger text gets up to 70%. */
 export function useSheetHeight(): number {
@@ -22,16 +30,23 @@ export function useSheetHeight(): number {
 }
 
 type Props = PropsWithChildren<{
+  kind: "word" | "construction";
   /** The body scrolls back to its top when this changes. */
   contentId: string;
   title: ReactNode;
-  /** Icon buttons beside the close button. */
-  actions?: ReactNode;
-  onClose: () => void;
+  adjacent: AdjacentSelections;
+  onSelect: (selection: Selection | null) => void;
 }>;
 
 /** A bottom sheet without a backdrop: the text above it stays tappable. */
-export function SheetFrame({ contentId, title, actions, onClose, children }: Props): ReactNode {
+export function SheetFrame({
+  kind,
+  contentId,
+  title,
+  adjacent,
+  onSelect,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation(["word", "common"]);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -39,7 +54,8 @@ export function SheetFrame({ contentId, title, actions, onClose, children }: Pro
   const sheetHeight = useSheetHeight();
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  useHardwareBack(onClose);
+  const closeSheet = useCallback(() => onSelect(null), [onSelect]);
+  useHardwareBack(closeSheet);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [contentId]);
@@ -50,7 +66,7 @@ export function SheetFrame({ contentId, title, actions, onClose, children }: Pro
       enablePanDownToClose
       enableDynamicSizing={false}
       snapPoints={snapPoints}
-      onClose={onClose}
+      onClose={closeSheet}
       style={{
         marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH.regular) / 2),
         borderRadius: RADIUS.sheet,
@@ -61,8 +77,16 @@ export function SheetFrame({ contentId, title, actions, onClose, children }: Pro
         <View style={styles.header}>
           <View style={styles.title}>{title}</View>
           <View style={styles.actions}>
-            {actions}
-            <IconButton icon="close" label={t("common:close")} onPress={onClose} />
+            {(["previous", "next"] as const).map((direction) => (
+              <IconButton
+                key={direction}
+                icon={direction}
+                label={t(`${direction}.${kind}`)}
+                disabled={!adjacent[direction]}
+                onPress={() => onSelect(adjacent[direction] ?? null)}
+              />
+            ))}
+            <IconButton icon="close" label={t("common:close")} onPress={closeSheet} />
           </View>
         </View>
         <BottomSheetScrollView ref={scrollRef}>

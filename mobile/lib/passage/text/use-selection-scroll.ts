@@ -15,11 +15,11 @@ type SelectionScroll = {
   scrollProps: Pick<ScrollViewProps, "onScroll" | "scrollEventThrottle">;
   /** Room after the content, so that the last words can scroll above the sheet. */
   paddingBottom: number;
-  /** Jumps to the selection, or without one puts `view` at the top. */
-  jumpToView: (view: View | null) => Promise<void>;
+  /** Jumps to a view of the content, keeping a selected word above the sheet. */
+  jumpToView: (viewRef: RefObject<View | null>) => Promise<void>;
 };
 
-function measureBounds(view: View | null): Promise<Bounds | undefined> {
+function measureBounds({ current: view }: RefObject<View | null>): Promise<Bounds | undefined> {
   return new Promise((resolve) => {
     if (view === null) resolve(undefined);
     else view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height }));
@@ -41,31 +41,39 @@ export function useSelectionScroll(
     last: createRef(),
   }));
 
-  async function scrollToSelection(animated: boolean): Promise<void> {
-    const [viewport, first, selected = first, last] = await Promise.all(
-      [viewportRef, anchors.first, anchors.selected, anchors.last].map(({ current }) =>
-        measureBounds(current),
-      ),
-    );
-    if (!viewport || !selected) return;
-    const distance = getScrollDistance(
-      selected,
-      { top: (first ?? selected).top, bottom: (last ?? selected).bottom },
-      { top: viewport.top + SPACING.sm, bottom: sheetTop - SPACING.sm },
-    );
+  function scrollBy(distance: number, animated: boolean): void {
     if (distance !== 0) scrollToOffset({ offset: scrollOffset.current + distance, animated });
   }
 
-  async function jumpToView(view: View | null): Promise<void> {
-    if (selection) return scrollToSelection(false);
-    const [viewport, target] = await Promise.all([viewportRef.current, view].map(measureBounds));
-    if (!viewport || !target) return;
-    scrollToOffset({ offset: scrollOffset.current + target.top - viewport.top, animated: false });
+  function getBoundsAboveSheet(viewport: Bounds): Bounds {
+    return { top: viewport.top + SPACING.sm, bottom: sheetTop - SPACING.sm };
   }
 
-  const onSelectionChange = useEffectEvent(() => void scrollToSelection(true));
+  async function scrollToSelection(): Promise<void> {
+    const [viewport, first, selected = first, last] = await Promise.all(
+      [viewportRef, anchors.first, anchors.selected, anchors.last].map(measureBounds),
+    );
+    if (!viewport || !selected) return;
+    const highlighted = { top: (first ?? selected).top, bottom: (last ?? selected).bottom };
+    scrollBy(getScrollDistance(selected, highlighted, getBoundsAboveSheet(viewport)), true);
+  }
+
+  async function jumpToView(viewRef: RefObject<View | null>): Promise<void> {
+    const [viewport, target, selected] = await Promise.all(
+      [viewportRef, viewRef, anchors.selected].map(measureBounds),
+    );
+    if (!viewport || !target) return;
+    const distance = selected
+      ? getScrollDistance(selected, target, getBoundsAboveSheet(viewport))
+      : target.top - viewport.top;
+    scrollBy(distance, false);
+  }
+
+  // A selection that exists at mount is handled by `jumpToView`, once the layout is known.
+  const initialSelection = useRef(selection);
+  const onSelectionChange = useEffectEvent(() => void scrollToSelection());
   useEffect(() => {
-    if (selection) onSelectionChange();
+    if (selection && selection !== initialSelection.current) onSelectionChange();
   }, [selection]);
 
   return {

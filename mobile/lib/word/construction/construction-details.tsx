@@ -1,12 +1,27 @@
 import type { Construction, Sentence } from "@chiosa/contract";
+import { CONSTRUCTION_TERMS } from "@chiosa/grammar";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { ProvenanceBadge } from "@/lib/components/badge";
 import { Button } from "@/lib/components/button";
+import { capitalize } from "@/lib/i18n/capitalize";
 import { quoteTokens } from "@/lib/passage/text/written-words";
 import { Field } from "../field";
+import { ConstructionLine } from "./construction-line";
+
+export function ConstructionTitle({ construction }: { construction: Construction }): ReactNode {
+  return (
+    <View style={{ flexShrink: 1, gap: 2 }}>
+      <AppText role="heading" aria-live="polite" variant="heading">
+        {capitalize(CONSTRUCTION_TERMS[construction.type])}
+      </AppText>
+      <ConstructionLine type={construction.type} />
+    </View>
+  );
+}
 
 type Props = { sentence: Sentence; construction: Construction; isHint: boolean };
 

@@ -52,19 +52,10 @@ export function ConstructionLine({ type, isGap }: Props): ReactNode {
   return pattern === "dashed" ? <View style={styles.clip}>{line}</View> : line;
 }
 
-export function ConstructionSwatch({ type }: Props): ReactNode {
-  return (
-    <View style={styles.swatch}>
-      <ConstructionLine type={type} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   solid: { borderTopWidth: 2 },
   double: { height: 4, borderTopWidth: 1, borderBottomWidth: 1 },
   dashed: { height: 12, marginHorizontal: -2, borderWidth: 2, borderStyle: "dashed" },
   clip: { height: 2, overflow: "hidden" },
   gap: { borderTopWidth: 1, opacity: 0.25 },
-  swatch: { width: 18 },
 });

@@ -1,5 +1,5 @@
 import { formatTag, type Features, type InflectedForm, type Language } from "@chiosa/grammar";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ScrollView,
@@ -13,6 +13,7 @@ import { AppText } from "@/lib/components/app-text";
 import { Card } from "@/lib/components/card";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { ANCIENT_FONTS, RADIUS, SPACING } from "@/lib/theme/theme";
+import { includesAny } from "./marked-forms";
 import { describeHeading, type InflectionTable } from "./table-layout";
 
 /** An upper estimate of the mean width of a letter, as a fraction of the font size. */
@@ -81,9 +82,21 @@ export function InflectionGrid({ language, tables, markedForms }: Props): ReactN
     ];
   }
 
+  const scrollRef = useRef<ScrollView>(null);
+  function scrollToMarkedColumn(): void {
+    const lastColumn = allRows.flatMap((row) => row.cells.at(-1) ?? []);
+    if (includesAny(lastColumn, markedForms)) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.tables}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        onContentSizeChange={scrollToMarkedColumn}
+        tabIndex={0}
+        contentContainerStyle={styles.tables}
+      >
         {tables.map(({ caption, columns, rows }) => (
           <View key={formatTag(caption)} role="table">
             <View role="row" style={[styles.row, { backgroundColor: colors.surfaceMuted }]}>

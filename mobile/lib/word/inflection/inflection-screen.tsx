@@ -1,8 +1,8 @@
 import type { VocabularyEntry } from "@chiosa/contract";
 import { formatTag, inflect, type Inflection, type Language } from "@chiosa/grammar";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Notice } from "@/lib/components/notice";
 import { Screen, ScreenScroll } from "@/lib/components/screen";
@@ -17,7 +17,7 @@ import {
 } from "../analyzed-word";
 import { GroupChips } from "./group-chips";
 import { InflectionGrid } from "./inflection-grid";
-import { findMarkedForms } from "./marked-forms";
+import { findMarkedForms, includesAny } from "./marked-forms";
 import { layOutTables, listSections, listSubsections, type FormGroup } from "./table-layout";
 
 type Props = {
@@ -41,7 +41,7 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
   ): FormGroup | undefined {
     return (
       groups.find((group) => formatTag(group.features) === chosenTag) ??
-      groups.find((group) => group.forms.some((form) => markedForms.includes(form))) ??
+      groups.find((group) => includesAny(group.forms, markedForms)) ??
       groups[0]
     );
   }
@@ -51,8 +51,15 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
   const subsections = section ? listSubsections(section) : [];
   const subsection = findOpenGroup(subsections, subsectionTag);
 
+  const scrollRef = useRef<ScrollView>(null);
+  function scrollToMarkedRow(): void {
+    const hasChosen = sectionTag !== undefined || subsectionTag !== undefined;
+    // Plural forms come last, and only they can lie below the first screenful.
+    if (!hasChosen && markedForms[0]?.features.number === "pl") scrollRef.current?.scrollToEnd();
+  }
+
   return (
-    <ScreenScroll>
+    <ScreenScroll ref={scrollRef} onContentSizeChange={scrollToMarkedRow}>
       <View>
         <AppText role="heading" variant="ancientTitle">
           {entry.lemma}

@@ -32,3 +32,7 @@ export function findMarkedForms(forms: InflectedForm[], word: AnalyzedWord): Inf
   const compoundForms = findCompoundForms(forms, word);
   return compoundForms.length > 0 ? compoundForms : findTokenForms(forms, word.token);
 }
+
+export function includesAny(forms: InflectedForm[], markedForms: InflectedForm[]): boolean {
+  return markedForms.some((form) => forms.includes(form));
+}
