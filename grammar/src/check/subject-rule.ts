@@ -32,7 +32,7 @@ function createFiniteConstraint(
       if (!subject.case || !isFiniteVerb(verb)) return true;
       if (subject.case !== "nom" && !(subject.case === "voc" && verb.person === "2")) return false;
       const needsThirdPerson = subject.pos === "noun" && subject.case === "nom" && !isNumberFree;
-      if (needsThirdPerson && differ(verb.person, "3")) return false;
+      if (needsThirdPerson && verb.mood !== "imp" && differ(verb.person, "3")) return false;
       return (
         isNumberFree ||
         agreeIn("number", subject, verb) ||

@@ -47,6 +47,7 @@ describe("checkForm", () => {
 
   it.each([
     ["a stem that cannot be known", "ἔθορον θρῴσκω verb ind aor act 3 pl"],
+    ["a byform of a listed lemma", "σκοπεῖν σκοπάω verb inf pres act"],
     ["a dialect form", "χώρης χώρα noun gen f sg"],
     ["an indeclinable name", "Ἀβραάμ Ἀβραάμ noun gen m sg"],
   ])("leaves unchecked %s", (_, text) => {

@@ -20,6 +20,7 @@ import {
   searchLexicon,
   sortMatches,
 } from "./readings";
+import { getLetters } from "./spelling";
 import { createWordKey } from "./word-key";
 
 /** A deponent's aorist in -θην may be called middle or passive. */
@@ -74,6 +75,22 @@ function sharesRoot(entry: Entry, spellings: Spelling[]): boolean {
   });
 }
 
+const MIN_SHARED_LETTERS = 4;
+
+/** True when an unlisted lemma differs only in its end from that of a fitting reading: πλησίος. */
+function isByform(claim: WordClaim): boolean {
+  const letters = getLetters(createWordKey(claim.lemma));
+  const root = letters.slice(0, Math.max(Math.ceil(letters.length / 2), MIN_SHARED_LETTERS));
+  return (
+    !isListedLemma(claim) &&
+    searchLexicon(claim.surface).some(
+      (match) =>
+        fitsClaim(claim, match) &&
+        getLetters(createWordKey(match.entry.lexeme.lemma)).startsWith(root),
+    )
+  );
+}
+
 /** The verdict on a word that is none of the forms known or guessed for its claimed lemma. */
 function judgeUnmatchedClaim(
   claim: WordClaim,
@@ -82,7 +99,7 @@ function judgeUnmatchedClaim(
 ): Pick<FormCheck, "verdict" | "rule"> {
   // Foreign names and the names of letters do not decline.
   const isLemma = createWordKey(claim.surface) === createWordKey(claim.lemma);
-  if (isLemma && claim.pos !== "verb") return { verdict: "unchecked" };
+  if ((isLemma && claim.pos !== "verb") || isByform(claim)) return { verdict: "unchecked" };
   if (isListedForm(claim.surface) || (listedEntry && !sharesRoot(listedEntry, spellings))) {
     return { verdict: "contradicted", rule: "lemma" };
   }

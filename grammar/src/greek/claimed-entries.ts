@@ -39,7 +39,9 @@ function isCitationForm({ features, precision, spelling }: Match): boolean {
 export const findHeadwordEntries = memoizeBounded((lemma): Entry[] => {
   const key = createWordKey(lemma);
   const entries = findEntriesByLemma(key);
-  return entries.length === 0 && /(ω|μι|μαι|οιδα)$/.test(key) ? findCompoundsByLemma(key) : entries;
+  return entries.length === 0 && /(ω|μι|μαι|οιδα)$/.test(getLetters(key))
+    ? findCompoundsByLemma(key)
+    : entries;
 });
 
 /** Dictionaries differ on which voice they list: ἀνέχω or ἀνέχομαι, πειράω or πειράομαι. */
@@ -72,9 +74,10 @@ export function isListedLemma({ lemma, pos }: WordClaim): boolean {
 /** The lexicon's entries for the claimed lemma, those of the claimed part of speech first. */
 export function findKnownEntries(claim: WordClaim): Entry[] {
   const hasClaimedPart = ({ lexeme }: Entry): boolean => lexeme.pos === claim.pos;
-  const entries = isListedLemma(claim)
-    ? findHeadwordEntries(claim.lemma)
-    : findRelatedEntries(claim.lemma);
+  const entries =
+    isListedLemma(claim) && claim.pos !== "adv"
+      ? findHeadwordEntries(claim.lemma)
+      : findRelatedEntries(claim.lemma);
   return [...entries.filter(hasClaimedPart), ...entries.filter((entry) => !hasClaimedPart(entry))];
 }
 
@@ -99,9 +102,12 @@ function listAdjectiveLemmas(adverb: string): string[] {
   );
 }
 
+/** Dictionaries cite κατάπλους and δύσνους as κατάπλοος and δύσνοος. */
+const UNCONTRACTED_ENDING = /(?<=πλ|ν|ρρ)οοσ$/;
+
 /** The matches of `spellings` under every regular inflection that the claimed lemma may have. */
 export function matchGuessedEntries(claim: WordClaim, spellings: Spelling[]): Match[] {
-  const lemma = decompose(createLookupKey("grc", claim.lemma));
+  const lemma = decompose(createLookupKey("grc", claim.lemma)).replace(UNCONTRACTED_ENDING, "ουσ");
   const lexeme = createClaimedLexeme(claim);
   const createEntries = (inflections: Inflection[]): Entry[] =>
     inflections.map((inflection) => createEntry(lexeme, inflection));

@@ -8,14 +8,20 @@ import { buildSeries, isNumberInUse } from "./lemma-series";
 import { getLetters } from "./spelling";
 import { foldSpelling } from "./word-key";
 
+/** A series of one cell has the letters of its whole form, and no index of endings. */
+type IndexedSeries = {
+  series: FormSeries;
+  letters: string;
+  endingsByLetters: Map<string, Ending[]> | undefined;
+};
+
 /** A lemma prepared for matching. */
 export type Entry = {
   lexeme: Lexeme;
   traits: string[];
   /** Other lemmas under which dictionaries list these forms. */
   aliases: string[];
-  /** `letters` are those of the stem, or of the whole form in a series of one cell. */
-  stems: { letters: string; series: FormSeries }[];
+  stems: IndexedSeries[];
 };
 
 /** Recognition and typing get diacritics wrong, so a form may match by its letters alone. */
@@ -30,26 +36,36 @@ export type Match = {
   precision: number;
 };
 
-export function createEntry(lexeme: Lexeme, inflection: Inflection, aliases: string[] = []): Entry {
-  const stems = buildSeries(inflection).map((series) => {
-    const { stem, endings } = series;
-    const text = endings.length === 1 ? stem + endings[0]?.text : stem;
-    return { letters: getLetters(foldSpelling(text)), series };
-  });
-  return { lexeme, traits: inflection.traits, aliases, stems };
-}
-
 const indexByEndings = new WeakMap<Ending[], Map<string, Ending[]>>();
 
-function findEndings(endings: Ending[], letters: string): Ending[] {
-  if (endings.length === 1) return letters === "" ? endings : [];
+function indexEndings(endings: Ending[]): Map<string, Ending[]> {
   let index = indexByEndings.get(endings);
   if (index === undefined) {
     index = new Map();
     for (const ending of endings) appendToIndex(index, getLetters(ending.text), ending);
     indexByEndings.set(endings, index);
   }
-  return index.get(letters) ?? [];
+  return index;
+}
+
+function indexSeries(series: FormSeries): IndexedSeries {
+  const { stem, endings } = series;
+  const isWholeForm = endings.length === 1;
+  return {
+    series,
+    letters: getLetters(foldSpelling(isWholeForm ? stem + endings[0]?.text : stem)),
+    endingsByLetters: isWholeForm ? undefined : indexEndings(endings),
+  };
+}
+
+export function createEntry(lexeme: Lexeme, inflection: Inflection, aliases: string[] = []): Entry {
+  const stems = buildSeries(inflection).map(indexSeries);
+  return { lexeme, traits: inflection.traits, aliases, stems };
+}
+
+function findEndings({ series, letters, endingsByLetters }: IndexedSeries, word: string): Ending[] {
+  if (endingsByLetters === undefined) return word === letters ? series.endings : [];
+  return endingsByLetters.get(word.slice(letters.length)) ?? [];
 }
 
 export function appendToIndex<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
@@ -75,9 +91,10 @@ function measurePrecision(formKey: string, key: string, isEnclitic: boolean): nu
 /** Every cell of `entry` that has the letters of `spelling`. */
 export function matchEntry(entry: Entry, spelling: Spelling): Match[] {
   const matches: Match[] = [];
-  for (const { letters, series } of entry.stems) {
-    if (!spelling.letters.startsWith(letters)) continue;
-    for (const ending of findEndings(series.endings, spelling.letters.slice(letters.length))) {
+  for (const stem of entry.stems) {
+    if (!spelling.letters.startsWith(stem.letters)) continue;
+    const { series } = stem;
+    for (const ending of findEndings(stem, spelling.letters)) {
       const features = getCellFeatures(series, ending);
       if (isCellReplaced(series, features) || !isNumberInUse(entry.traits, features)) continue;
       const formKey = foldSpelling(buildForm(series, ending));

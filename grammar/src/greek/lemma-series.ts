@@ -45,7 +45,7 @@ function appendSuffix(series: FormSeries, suffix: string): FormSeries[] {
 function listLemmaFeatures({ stems, traits }: Inflection): Features[] {
   const genders = FEATURE_VALUES.gender.filter((gender) => traits.includes(gender));
   if (genders.length > 0) return genders.map((gender) => ({ gender }));
-  return [stems.comparative === undefined ? {} : { degree: "pos" }];
+  return stems.comparative === undefined ? [] : [{ degree: "pos" }];
 }
 
 /** The one description of a lemma's forms, from which tables, readings and checks all derive. */
@@ -72,7 +72,9 @@ export function buildSeries(inflection: Inflection): FormSeries[] {
     ...regular.map(markReplaced),
     ...listWholeForms(inflection).map(createWholeFormSeries),
   ].flatMap((series) => (suffix === undefined ? series : appendSuffix(series, suffix)));
-  return listLemmaFeatures(inflection).flatMap((features) =>
+  const lemmaFeatures = listLemmaFeatures(inflection);
+  if (lemmaFeatures.length === 0) return allSeries;
+  return lemmaFeatures.flatMap((features) =>
     allSeries.map((series) => ({ ...series, features: { ...features, ...series.features } })),
   );
 }

@@ -93,16 +93,23 @@ const constrainPurposeClause: SyntaxRule = (claim, index, claims) => {
   ];
 };
 
-/** ὦ goes with the vocative. */
+/** ὦ goes with the vocative, or with the genitive in an exclamation. */
 const constrainAddress: SyntaxRule = (claim, index, claims) => {
   const head = findHead(claims, index);
-  const isAddress = claim.lemma === "ὦ" && head?.claim.pos === "noun" && head.index > index;
-  return isAddress ? [createCaseConstraint("function", head.index, ["voc"], index)] : [];
+  const isAddress =
+    claim.surface.toLowerCase() === "ὦ" && head?.claim.pos === "noun" && head.index > index;
+  return isAddress ? [createCaseConstraint("function", head.index, ["voc", "gen"], index)] : [];
 };
+
+const relativeRule = createRelativeRule(["ὅς", "ὅσπερ"]);
+
+/** A genitive plural has often absorbed its antecedent: οὐδὲν ὧν λέγουσι. */
+const constrainRelative: SyntaxRule = (claim, index, claims) =>
+  claim.case === "gen" && claim.number === "pl" ? [] : relativeRule(claim, index, claims);
 
 export const SYNTAX_RULES: SyntaxRule[] = [
   constrainPurposeClause,
   constrainAddress,
-  createRelativeRule(["ὅς", "ὅσπερ"]),
+  constrainRelative,
   createPersonRule({ ἐγώ: "1", ἔγωγε: "1", ἡμεῖς: "1", σύ: "2", ὑμεῖς: "2" }),
 ];

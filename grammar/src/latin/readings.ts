@@ -1,3 +1,4 @@
+import { memoizeBounded } from "../bounded-cache";
 import type { FormReading } from "../check/language-engine";
 import type { FeatureValue } from "../codes";
 import { startsWithCapital } from "../text/characters";
@@ -31,10 +32,6 @@ const FEATURE_PENALTIES: Partial<Record<FeatureValue, number>> = {
 
 const findLexiconMatches = createFormIndex(LEXICON);
 
-/** Checking one word looks its form and its lemma up several times. */
-const matchCache = new Map<string, Match[]>();
-const MAX_CACHED_FORMS = 2000;
-
 function findUnsortedMatches(surface: string): Match[] {
   const matches = findLexiconMatches(surface);
   // An abbreviation shows no case, and is the rare reading of a word such as Non or Id.
@@ -65,18 +62,12 @@ function getPenalty(surface: string, match: Match): number {
 }
 
 /** Every match of `surface` in the lexicon, likeliest first. */
-export function findMatches(surface: string): readonly Match[] {
-  let matches = matchCache.get(surface);
-  if (!matches) {
-    matches = findUnsortedMatches(surface)
-      .map((match) => ({ match, penalty: getPenalty(surface, match) }))
-      .sort((first, second) => first.penalty - second.penalty)
-      .map(({ match }) => match);
-    if (matchCache.size >= MAX_CACHED_FORMS) matchCache.clear();
-    matchCache.set(surface, matches);
-  }
-  return matches;
-}
+export const findMatches = memoizeBounded((surface): readonly Match[] =>
+  findUnsortedMatches(surface)
+    .map((match) => ({ match, penalty: getPenalty(surface, match) }))
+    .sort((first, second) => first.penalty - second.penalty)
+    .map(({ match }) => match),
+);
 
 export function isRareEntry(surface: string, match: Match): boolean {
   return getEntryPenalty(surface, match) >= RARE_RANK;

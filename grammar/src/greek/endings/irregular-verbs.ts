@@ -34,6 +34,8 @@ export const IRREGULAR_VERB_TABLES: Record<string, EndingTable> = {
     "part pres act": "φάς φᾶσα φάν φάντος",
     "part pres mp": "[φάμενος]",
     "ind impf act": "ἔφη-ν ἔφη-σθα/ἔφη-ς ἔφη | ἔφα-τον ἐφά-την | ἔφα-μεν ἔφα-τε ἔφα-σαν",
+    // The imperfect also serves as an aorist.
+    "ind aor act": "[ἔφη-ν] [ἔφη-σθα] [ἔφη] | — — | [ἔφα-μεν] [ἔφα-τε] [ἔφα-σαν]",
   },
   /** οἶδα */
   verb_know: {

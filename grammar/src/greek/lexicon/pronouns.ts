@@ -18,6 +18,8 @@ export const PRONOUNS: LexiconSection[] = [
 ἄλλος, -η, -ο | pattern: pronominal | stem: ἄλλ
 ὅς, ἥ, ὅ | pattern: relative
 ὅσπερ, ἥπερ, ὅπερ | pattern: relative | suffix: περ
+ὅστε, ἥτε, ὅτε | pattern: irregular | =nom m sg: ὅστε | =nom f sg: ἥτε | =dat m/n sg: ᾧτε
+δεῖνα, δεῖνος | pattern: irregular | =sg: δεῖνα δεῖν-ος δεῖν-ι δεῖν-α | =pl: δεῖν-ες δείν-ων — δεῖν-ας
 τίς, τί | pattern: interrogative
 τις, τι | pattern: indefinite | enclitic
 ἐμαυτοῦ, -ῆς | pattern: reflexive_first | stem: ἐμαυτ
