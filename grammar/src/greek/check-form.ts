@@ -134,8 +134,9 @@ export function checkForm(claim: WordClaim): FormCheck {
 
   const isFitting = (match: Match): boolean => fitsClaim(claim, match);
   let matches = matchKnownEntries(entries, claim.surface, spellings);
+  const isParsed = claim.case !== undefined || claim.mood !== undefined || claim.pos === "adv";
   // A noun's paradigm fixes all its forms, but a verb's may leave a tense out.
-  const mayGuess = !isListedLemma(claim) && (!modelEntry || claim.pos === "verb");
+  const mayGuess = isParsed && !isListedLemma(claim) && (!modelEntry || claim.pos === "verb");
   if (mayGuess && !matches.some(isFitting)) {
     matches = [...matches, ...matchGuessedEntries(claim, spellings)];
   }

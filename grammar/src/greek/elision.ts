@@ -1,6 +1,6 @@
 import { memoizeBounded } from "../bounded-cache";
 import { createLookupKey } from "../text/lookup-key";
-import { getAccentPosition, hasAccent, removeAccent } from "./accent";
+import { countSyllables, getAccentPosition, hasAccent, removeAccent } from "./accent";
 import { ACUTE, compose, decompose, getLetters } from "./spelling";
 import { foldSpelling } from "./word-key";
 
@@ -25,9 +25,11 @@ function removeAspiration(stem: string): string {
 /** An elided oxytone loses its accent (ἀλλ’) or throws it back as an acute (πόλλ’). */
 function restoreElidedVowel(stem: string): string[] {
   const mayBeOxytone = !hasAccent(stem) || (getAccentPosition(stem) === 0 && stem.includes(ACUTE));
+  // Of the monosyllables, only those in -ε elide. ὅτι never does.
+  const vowels = countSyllables(stem) === 0 || getLetters(stem) === "οτ" ? ["ε"] : ELIDED_VOWELS;
   return [
-    ...ELIDED_VOWELS.map((vowel) => stem + vowel),
-    ...(mayBeOxytone ? ELIDED_VOWELS.map((vowel) => removeAccent(stem) + vowel + ACUTE) : []),
+    ...vowels.map((vowel) => stem + vowel),
+    ...(mayBeOxytone ? vowels.map((vowel) => removeAccent(stem) + vowel + ACUTE) : []),
   ];
 }
 

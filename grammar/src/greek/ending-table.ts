@@ -15,9 +15,9 @@ export type EndingTable = Record<string, string>;
 /** `text` is decomposed (see spelling.ts). */
 export type Ending = { text: string; features: Features; isRare: boolean };
 
-export type Variant = { text: string; isRare: boolean };
+type Variant = { text: string; isRare: boolean };
 
-export const NO_FORM = "—";
+const NO_FORM = "—";
 
 const PERSON_COLUMNS = ["1 sg", "2 sg", "3 sg", "2 du", "3 du", "1 pl", "2 pl", "3 pl"];
 const CASE_COLUMNS = ["nom", "gen", "dat", "acc", "voc"];

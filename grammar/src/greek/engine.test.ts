@@ -22,6 +22,9 @@ describe("findReadings", () => {
     ["ὅτι", "ὅτι "],
     ["ἄνθρωπός", "ἄνθρωπος nom m sg"],
     ["εἷς", "εἷς nom m sg"],
+    ["τ’", "τε "],
+    ["ὅθ’", "ὅτε "],
+    ["παρεῖναι", "πάρειμι inf pres act"],
     ["εἰς", "εἰς "],
     ["Κρίτων", "Κρίτων nom m sg"],
   ])("puts the likeliest reading of %s first", (surface, expected) => {

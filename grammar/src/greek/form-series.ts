@@ -13,7 +13,7 @@ import type { Ending } from "./ending-table";
 import { ACUTE, CIRCUMFLEX, joinParts } from "./spelling";
 
 /** Where the accent goes when the ending has none. */
-export type AccentRule =
+type AccentRule =
   /** The form is complete as written. */
   | { kind: "written" }
   /** Where the stem has it; on the ending when the stem has none. */

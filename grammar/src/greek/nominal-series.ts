@@ -11,7 +11,7 @@ import { ACUTE, decompose, dropLetters } from "./spelling";
 /** The tables of a pattern, keyed by the features that each adds to its cells. */
 type NominalPattern = Record<string, EndingTable>;
 
-export const NOMINAL_PATTERNS = {
+const NOMINAL_PATTERNS = {
   first_eta: { "": nouns.FIRST_ETA },
   first_long_alpha: { "": nouns.FIRST_LONG_ALPHA },
   first_short_alpha: { "": nouns.FIRST_SHORT_ALPHA },

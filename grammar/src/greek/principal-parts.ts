@@ -9,7 +9,7 @@ import { detachPrefixes, type PrefixSplit } from "./prefixes";
 import { CIRCUMFLEX, decompose, dropLetters, getLetters } from "./spelling";
 
 /** `pattern` is tested on bare letters, and its first group captures the ending. */
-export type PartRule = readonly [pattern: RegExp, conjugation: Conjugation];
+type PartRule = readonly [pattern: RegExp, conjugation: Conjugation];
 
 export type PrincipalPart = {
   prefixes: string[];

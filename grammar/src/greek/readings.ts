@@ -2,8 +2,8 @@ import { memoizeBounded } from "../bounded-cache";
 import type { FormReading } from "../check/language-engine";
 import { formatTag } from "../tags";
 import { hasAccent } from "./accent";
-import { listSpellings } from "./elision";
-import { keepMostPrecise, type Match, matchEntry, PRECISION } from "./entry";
+import { listSpellings, type Spelling } from "./elision";
+import { type Entry, keepMostPrecise, type Match, matchEntry, PRECISION } from "./entry";
 import { findCompoundsByForm } from "./lexicon/compounds";
 import { findEntriesByStem, getEntryRank } from "./lexicon/lexicon";
 import { isCapitalized } from "./spelling";
@@ -51,34 +51,37 @@ function isListed({ entry }: Match): boolean {
   return entry.lexeme.paradigmSource === "lexicon";
 }
 
-/** The matches that pass `test`, or all of them when none does. */
-function preferMatches(matches: Match[], test: (match: Match) => boolean): Match[] {
-  return matches.some(test) ? matches.filter(test) : matches;
+function isExact({ precision }: Match): boolean {
+  return precision === PRECISION.exact;
+}
+
+function matchSurface(surface: string, findEntries: (spelling: Spelling) => Entry[]): Match[] {
+  return listSpellings(surface).flatMap((spelling) =>
+    findEntries(spelling).flatMap((entry) => matchEntry(entry, spelling)),
+  );
 }
 
 /** The cells of the lexicon that a surface matches best, likeliest first. */
 export const searchLexicon = memoizeBounded((surface): Match[] => {
   if (surface.length > MAX_WORD_LENGTH) return [];
-  const candidates = listSpellings(surface)
-    .flatMap((spelling) =>
-      [...findEntriesByStem(spelling.letters), ...findCompoundsByForm(spelling)].flatMap((entry) =>
-        matchEntry(entry, spelling),
-      ),
-    )
-    .filter((match) => match.precision === PRECISION.exact || (isListed(match) && !match.isRare));
+  const listed = matchSurface(surface, (spelling) => [
+    ...findEntriesByStem(spelling.letters),
+    ...findCompoundsByForm(spelling, true),
+  ]).filter((match) => isExact(match) || !match.isRare);
   // Prefixes combine freely, so an unlisted compound is only a last resort.
-  const listed = preferMatches(keepMostPrecise(candidates), isListed);
-  const isName = isCapitalized(surface);
-  return sortMatches(
-    preferMatches(listed, ({ entry }) => entry.traits.includes("proper") === isName),
+  const unlisted = listed.some(isExact)
+    ? []
+    : matchSurface(surface, (spelling) => findCompoundsByForm(spelling, false)).filter(isExact);
+  const matches = keepMostPrecise([...listed, ...unlisted]);
+  const sameCase = matches.filter(
+    ({ entry }) => entry.traits.includes("proper") === isCapitalized(surface),
   );
+  return sortMatches(sameCase.length > 0 ? sameCase : matches);
 });
 
 /** True when the surface, with its accent, is a form of a listed word. */
 export function isListedForm(surface: string): boolean {
-  return searchLexicon(surface).some(
-    (match) => match.precision === PRECISION.exact && isListed(match),
-  );
+  return searchLexicon(surface).some((match) => isExact(match) && isListed(match));
 }
 
 export function convertToReadings(matches: Match[]): FormReading[] {

@@ -9,10 +9,10 @@ import { attachPrefixes, listPrefixSplits, type PrefixSplit } from "../prefixes"
 import { getLetters } from "../spelling";
 import { createWordKey, foldSpelling } from "../word-key";
 import { COMPOUND_VERBS } from "./compound-verbs";
-import { findEntriesByStem, listEntries } from "./lexicon";
+import { findEntriesByStem, getEntryRank, listEntries } from "./lexicon";
 import { getHeadword } from "./lexicon-line";
 
-const LISTED_COMPOUNDS = new Set(COMPOUND_VERBS.trim().split(/\s+/));
+const LISTED_KEYS = new Set(COMPOUND_VERBS.trim().split(/\s+/).map(createUnaccentedKey));
 
 function removeKeyAccent(key: string): string {
   return foldSpelling(removeAccent(key));
@@ -44,7 +44,7 @@ function createCompoundEntry(prefixes: string[], base: Entry): Entry[] {
   const inflection = createCompoundVerb(prefixes, base.lexeme.inflection);
   const paradigm = formatVerbParadigm(inflection);
   const lemma = getHeadword(paradigm);
-  const paradigmSource = LISTED_COMPOUNDS.has(lemma) ? "lexicon" : "model";
+  const paradigmSource = LISTED_KEYS.has(createUnaccentedKey(lemma)) ? "lexicon" : "model";
   const lexeme: Lexeme = { lemma, pos: "verb", paradigm, paradigmSource, inflection };
   return [createEntry(lexeme, inflection)];
 }
@@ -64,15 +64,20 @@ export function findCompoundsByLemma(lemmaKey: string): Entry[] {
   return deriveCompounds(removeKeyAccent(lemmaKey));
 }
 
-/** The compound verbs of which `spelling` may be a form. */
-export function findCompoundsByForm(spelling: Spelling): Entry[] {
+/** The listed, or else the unlisted, compound verbs of which `spelling` may be a form. */
+export function findCompoundsByForm(spelling: Spelling, isListed: boolean): Entry[] {
   const lemmaKeys = listKeySplits(spelling.key)
     .slice(1)
     .flatMap(({ prefixes, base }) => {
       const baseSpelling = { key: base, letters: getLetters(base) };
       return findEntriesByStem(baseSpelling.letters)
         .filter((verb) => isBaseVerb(verb) && matchEntry(verb, baseSpelling).length > 0)
-        .map(({ lexeme }) => attachPrefixes(prefixes, createUnaccentedKey(lexeme.lemma)));
+        .sort((first, second) => getEntryRank(first) - getEntryRank(second))
+        .map(({ lexeme }) =>
+          foldSpelling(attachPrefixes(prefixes, createUnaccentedKey(lexeme.lemma))),
+        );
     });
-  return [...new Set(lemmaKeys)].flatMap(findCompoundsByLemma);
+  return [...new Set(lemmaKeys)]
+    .filter((key) => LISTED_KEYS.has(key) === isListed)
+    .flatMap(findCompoundsByLemma);
 }

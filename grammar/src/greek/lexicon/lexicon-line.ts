@@ -12,7 +12,7 @@ import { isCapitalized, removeLengthMarks } from "../spelling";
  */
 export type LexiconSection = { pos: PartOfSpeech; traits?: string[]; text: string };
 
-export type LexiconLine = { lexeme: Lexeme; inflection: Inflection; aliases: string[] };
+type LexiconLine = { lexeme: Lexeme; inflection: Inflection; aliases: string[] };
 
 export function splitLines(text: string): string[] {
   return text

@@ -108,7 +108,7 @@ function buildComparison(declension: Declension, hasLengthMarks: boolean): Recor
   return { comparative: buildDegree("τεροσ"), superlative: buildDegree("τατοσ") };
 }
 
-export type AdjectiveOptions = { hasComparison: boolean; hasLengthMarks: boolean };
+type AdjectiveOptions = { hasComparison: boolean; hasLengthMarks: boolean };
 
 /** Reads the nominatives of an adjective. Undefined when they fit no class. */
 export function parseAdjectiveParadigm(

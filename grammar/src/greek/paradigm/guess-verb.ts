@@ -44,7 +44,7 @@ const ATHEMATIC_PARTS: [RegExp, string][] = [
 ];
 
 /** The principal parts that a regular verb with this present may have, unaccented. */
-export function guessPrincipalParts({ prefixes, base }: PrefixSplit): Record<string, string> {
+function guessPrincipalParts({ prefixes, base }: PrefixSplit): Record<string, string> {
   const ending = /(ω|ομαι|υμι|υμαι)$/.exec(getLetters(base))?.[0] ?? "";
   const presentStem = dropLetters(base, ending.length);
   const rules = ending.startsWith("υ") ? ATHEMATIC_PARTS : REGULAR_PARTS;
