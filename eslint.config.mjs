@@ -27,7 +27,7 @@ function restrictImports(files, workspaces, extraPatterns = []) {
 }
 
 export default defineConfig(
-  globalIgnores(["**/dist/", "**/.expo/", "**/expo-env.d.ts", "test-results/"]),
+  globalIgnores(["**/dist/", "**/.expo/", "**/expo-env.d.ts", "**/test-results/"]),
   js.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   {
