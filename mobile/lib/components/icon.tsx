@@ -15,7 +15,7 @@ const GLYPHS = {
   collapse: "chevron-up",
   confirmed: "check-decagram-outline",
   construction: "format-underline",
-  corrected: "account-edit-outline",
+  corrected: "pencil",
   crop: "crop",
   delete: "trash-can-outline",
   doubtful: "help-circle-outline",

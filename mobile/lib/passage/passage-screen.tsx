@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/lib/components/screen";
 import { SegmentedControl } from "@/lib/components/segmented-control";
 import { TopBar } from "@/lib/components/top-bar";
+import { useIsCompact } from "@/lib/hooks/use-font-scale";
 import { useReadingPosition } from "@/lib/store/use-reading-position";
 import { AnalysisSheet } from "@/lib/word/analysis-sheet";
 import type { Selection } from "@/lib/word/selection";
@@ -12,7 +13,7 @@ import { PracticeBar } from "./actions/practice-bar";
 import { hasAnalysis } from "./generation-state";
 import type { PassageScreenProps } from "./passage-route";
 import { ReadingList } from "./reading-list";
-import { READING_VIEWS, type ReadingView } from "./reading-rows";
+import type { ReadingView } from "./reading-rows";
 
 export function PassageScreen({
   passage,
@@ -20,6 +21,7 @@ export function PassageScreen({
   tokenIndex,
 }: PassageScreenProps): ReactNode {
   const { t } = useTranslation("passage");
+  const isCompact = useIsCompact();
   const [readingPosition, setReadingPosition] = useReadingPosition(passage.id);
   const [view, setView] = useState<ReadingView>("sentences");
   const [initialSentenceIndex, setInitialSentenceIndex] = useState(
@@ -41,7 +43,10 @@ export function PassageScreen({
           {passage.sentences.length > 0 && (
             <SegmentedControl
               label={t("view.label")}
-              options={READING_VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+              options={[
+                { value: "sentences", label: t("view.sentences") },
+                { value: "whole", label: t(isCompact ? "original" : "view.whole") },
+              ]}
               value={view}
               onChange={changeView}
             />

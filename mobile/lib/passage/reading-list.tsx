@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type ViewToken } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Card } from "@/lib/components/card";
+import { useScaledWidth } from "@/lib/hooks/use-font-scale";
 import { SPACING } from "@/lib/theme/theme";
 import { narrowSelection, type Selection } from "@/lib/word/selection";
 import { getUntranslatedText } from "./generation-state";
@@ -11,7 +12,6 @@ import { PassageHeader } from "./passage-header";
 import { buildReadingRows, findRowIndex, type ReadingRow, type ReadingView } from "./reading-rows";
 import { SentenceCard } from "./sentence-card";
 import { useSelectionScroll } from "./text/use-selection-scroll";
-import { useScaledWidth } from "./use-scaled-width";
 
 /** Below this width the translation stands under the original. */
 const SIDE_BY_SIDE_MIN_WIDTH = 700;

@@ -1,7 +1,6 @@
 import type { Passage, Sentence } from "@chiosa/contract";
 
-export const READING_VIEWS = ["sentences", "whole"] as const;
-export type ReadingView = (typeof READING_VIEWS)[number];
+export type ReadingView = "sentences" | "whole";
 
 /** One item of the virtualized list. A `parallel` row sets a paragraph beside its translation. */
 export type ReadingRow = {

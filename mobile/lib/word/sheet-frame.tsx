@@ -17,16 +17,16 @@ import { IconButton } from "@/lib/components/icon-button";
 import { DisclaimerNotice } from "@/lib/components/notice";
 import { SHEET_APPEARANCE } from "@/lib/components/sheet";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useFontScale } from "@/lib/hooks/use-font-scale";
 import { useHardwareBack } from "@/lib/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/lib/theme/theme";
 import type { AdjacentSelections, Selection } from "./selection";
 
 /** About half of the window, so the text stays visible. Larger text gets up to 70%. */
 export function useSheetHeight(): number {
-  const { height, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
+  const { height } = useWindowDimensions();
   const normalHeight = Math.min(height * 0.56, 520);
-  return Math.round(Math.min(normalHeight * fontScale * textScale, height * 0.7));
+  return Math.round(Math.min(normalHeight * useFontScale(), height * 0.7));
 }
 
 type Props = PropsWithChildren<{

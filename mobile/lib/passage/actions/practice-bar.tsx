@@ -8,20 +8,18 @@ import { Button } from "@/lib/components/button";
 import { Icon, type IconName } from "@/lib/components/icon";
 import { Touchable } from "@/lib/components/touchable";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useIsCompact } from "@/lib/hooks/use-font-scale";
 import { SPACING } from "@/lib/theme/theme";
-import { useScaledWidth } from "../use-scaled-width";
 import { usePracticeLinks } from "./use-practice-links";
-
-const LABELS_MIN_WIDTH = 330;
 
 type ButtonProps = { icon: IconName; label: string; onPress: () => void };
 
 function BarButton({ icon, label, onPress }: ButtonProps): ReactNode {
-  const showsLabel = useScaledWidth() >= LABELS_MIN_WIDTH;
+  const isCompact = useIsCompact();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} />
-      {showsLabel && (
+      {!isCompact && (
         <AppText variant="label" color="textMuted">
           {label}
         </AppText>

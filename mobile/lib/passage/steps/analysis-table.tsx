@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Card } from "@/lib/components/card";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useScaledWidth } from "@/lib/hooks/use-font-scale";
 import { SPACING } from "@/lib/theme/theme";
 import { describeFunction, listWords, type AnalyzedWord } from "@/lib/word/analyzed-word";
 import { ReadingLine } from "@/lib/word/reading-line";
 import { StatusBadge } from "@/lib/word/word-check";
-import { useScaledWidth } from "../use-scaled-width";
 
 const COLUMN_MIN_WIDTH = 160;
 const COLUMN_NAMES = ["word", "parse", "function"] as const;

@@ -14,7 +14,7 @@ type Props = { name: StepName; language: Language; sentence: Sentence };
 
 export const StepCard = memo(function StepCard({ name, language, sentence }: Props): ReactNode {
   const { t } = useTranslation("passage");
-  const { colors } = useTheme();
+  const { colors, text } = useTheme();
   const Content = STEP_CONTENT[name];
   const title = t(`steps.names.${name}`);
   return (
@@ -24,7 +24,13 @@ export const StepCard = memo(function StepCard({ name, language, sentence }: Pro
           variant="captionStrong"
           color="accent"
           isCentered
-          style={[styles.number, { backgroundColor: colors.accentSoft }]}
+          style={[
+            styles.number,
+            {
+              minWidth: text.captionStrong.lineHeight + 2 * SPACING.xs,
+              backgroundColor: colors.accentSoft,
+            },
+          ]}
         >
           {STEP_NAMES.indexOf(name) + 1}
         </AppText>
@@ -44,6 +50,6 @@ export const StepCard = memo(function StepCard({ name, language, sentence }: Pro
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-  number: { minWidth: 27, padding: SPACING.xs, borderRadius: RADIUS.pill },
+  number: { padding: SPACING.xs, borderRadius: RADIUS.pill },
   titles: { flex: 1 },
 });

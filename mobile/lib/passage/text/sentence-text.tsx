@@ -1,6 +1,7 @@
 import type { Sentence } from "@chiosa/contract";
 import { Fragment, memo, useMemo, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
+import { useFontScale } from "@/lib/hooks/use-font-scale";
 import { SPACING } from "@/lib/theme/theme";
 import { getHighlights, HIGHLIGHTS, narrowSelection, type Selection } from "@/lib/word/selection";
 import { WORD_INSET, type WordMark } from "@/lib/word/word-text";
@@ -33,6 +34,7 @@ const SentenceWords = memo(function SentenceWords({
   onSelect,
   anchors,
 }: SelectionProps & { sentence: Sentence }): ReactNode {
+  const fontScale = useFontScale();
   const cells = useMemo(() => {
     const words = splitWrittenWords(sentence);
     const lanesByWord = assignUnderlineLanes(words, sentence.constructions);
@@ -63,6 +65,7 @@ const SentenceWords = memo(function SentenceWords({
         {...cell}
         ref={anchorByIndex.get(index)}
         sentenceIndex={sentence.index}
+        fontScale={fontScale}
         highlight={highlights[index]}
         onSelect={onSelect}
       />

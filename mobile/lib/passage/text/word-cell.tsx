@@ -13,6 +13,7 @@ type Props = {
   sentenceIndex: number;
   word: WrittenWord;
   lanes: UnderlineLanes;
+  fontScale: number;
   highlight: Highlight | undefined;
   mark: WordMark | undefined;
   onSelect: (selection: Selection) => void;
@@ -29,12 +30,18 @@ export const WordCell = memo(function WordCell({
   sentenceIndex,
   word,
   lanes,
+  fontScale,
   highlight,
   mark,
   onSelect,
   ref,
 }: Props): ReactNode {
   const [tokenIndex] = word.tokenIndexes;
+  // The space between words grows with the text.
+  const wordStyle = [
+    styles.word,
+    fontScale > 1 && { paddingRight: 2 * WORD_INSET * (fontScale - 1) },
+  ];
   const text = (
     <>
       {word.prefix !== "" && (
@@ -54,7 +61,7 @@ export const WordCell = memo(function WordCell({
   return (
     <View ref={ref} style={styles.cell}>
       {tokenIndex === undefined ? (
-        <View style={styles.word}>{text}</View>
+        <View style={wordStyle}>{text}</View>
       ) : (
         <Pressable
           role="button"
@@ -62,7 +69,7 @@ export const WordCell = memo(function WordCell({
           aria-expanded={highlight === "selected" || undefined}
           onPress={() => onSelect({ sentenceIndex, tokenIndex })}
           style={({ pressed }) => [
-            styles.word,
+            wordStyle,
             lanes.length === 0 && styles.fill,
             pressed && styles.pressed,
           ]}
