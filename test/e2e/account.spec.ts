@@ -95,7 +95,7 @@ test("a refused purchase stays on the paywall, and the next one activates Plus",
   await expectAccessible(page);
   await toggleDevSwitch(page, "Billing: refuse");
   await page.getByRole("button", { name: "Attiva Plus" }).click();
-  await expect(page.getByText(/Attivo fino al/)).toBeVisible();
+  await expect(page.getByText(/Scadenza/)).toBeVisible();
 });
 
 test("Account and its pages are accessible", async ({ page, student }) => {

@@ -11,7 +11,7 @@ test("a free account shows its email, usage and reset date", async () => {
 
 test("a Plus account shows its expiry", async () => {
   await renderApp({ url: "/account", account: FIXED_PLUS_ACCOUNT });
-  expect(await screen.findByText("Attivo fino al 1 giugno 2099")).toBeVisible();
+  expect(await screen.findByText("Scadenza: 1 giugno 2099")).toBeVisible();
 });
 
 test("account deletion is disabled offline", async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Button } from "@/lib/components/button";
-import { Card } from "@/lib/components/card";
+import { Card, Divider } from "@/lib/components/card";
 import { Chip } from "@/lib/components/chip";
 import { IconButton } from "@/lib/components/icon-button";
 import { DisclaimerNotice } from "@/lib/components/notice";
@@ -36,6 +36,7 @@ function SentenceChat({ passage, sentence, tokenIndex }: Props): ReactNode {
   const canAsk = useIsOnline() && hasPlus;
   const scrollRef = useRef<ScrollView>(null);
 
+  const isEmpty = chat.messages.length === 0 && !chat.openQuestion;
   const word = findWord(sentence, tokenIndex);
   const wordQuestions = word ? [buildWordQuestion(t, passage.language, word)] : [];
   const suggestions =
@@ -65,6 +66,7 @@ function SentenceChat({ passage, sentence, tokenIndex }: Props): ReactNode {
           <AppText variant="ancientSmall">{sentence.original}</AppText>
         </ScrollView>
       </Card>
+      <Divider />
       <ScreenScroll
         ref={scrollRef}
         tabIndex={0}
@@ -72,7 +74,7 @@ function SentenceChat({ passage, sentence, tokenIndex }: Props): ReactNode {
         contentContainerStyle={styles.conversation}
       >
         <DisclaimerNotice />
-        {chat.messages.length === 0 && !chat.openQuestion && (
+        {isEmpty && (
           <View style={styles.intro}>
             <Owl size={96} />
             <AppText variant="bodyStrong" isCentered>
@@ -82,7 +84,7 @@ function SentenceChat({ passage, sentence, tokenIndex }: Props): ReactNode {
         )}
         <ChatTranscript chat={chat} canAsk={canAsk} />
         <View style={styles.suggestions}>
-          {suggestions.map((question) => (
+          {(isEmpty ? suggestions : suggestions.slice(0, 1)).map((question) => (
             <Chip key={question} label={question} onPress={() => chat.askQuestion(question)} />
           ))}
         </View>
@@ -136,10 +138,10 @@ const styles = StyleSheet.create({
   header: {
     maxHeight: "24%",
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.xs,
+    marginBottom: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  conversation: { gap: SPACING.md, paddingBottom: 0 },
+  conversation: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: 0 },
   intro: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm },
   suggestions: { alignItems: "flex-end" },
   upgrade: { flexGrow: 1 },
