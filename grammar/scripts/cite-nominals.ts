@@ -1,8 +1,13 @@
 import type { PartOfSpeech } from "../src/codes";
+import { COMPARABLE_ADJECTIVES, SINGULAR_NOUNS } from "./lemma-lists";
 import type { WhitakerRecord } from "./whitaker-records";
 
 /** A line of the lexicon, in the notation that src/latin/lexicon/entry.ts reads. */
 export type Citation = { pos: PartOfSpeech; paradigm: string; notes: string[] };
+
+export function getLemma(paradigm: string): string {
+  return paradigm.replace(/[, ].*/, "");
+}
 
 /** Nominative and genitive endings, then the same for a plural-only noun. */
 const NOUN_ENDINGS: Record<string, string[]> = {
@@ -50,14 +55,19 @@ export function citeNoun(record: WhitakerRecord): Citation[] {
 
   const notes = [];
   const isName = /^[A-Z]/.test(singular) && record.isPlaceOrPersonalName;
-  if (isName || inflectionClass === "5.1") notes.push("singular");
+  if (isName || inflectionClass === "5.1" || SINGULAR_NOUNS.has(getLemma(singular)))
+    notes.push("singular");
   if (/^3\.[6-9]/.test(inflectionClass)) notes.push(`greek=${stems[1]}`);
   return [{ pos: "noun", paradigm: `${singular}, ${gender}`, notes }];
 }
 
-function listDegreeNotes({
-  stems: [first, stem, comparative, superlative],
-}: WhitakerRecord): string[] {
+function listDegreeNotes(
+  lemma: string,
+  { stems: [first, stem, comparative, superlative] }: WhitakerRecord,
+): string[] {
+  // Adjectives in -eus, -ius and -uus form their degrees with magis and maxime.
+  if (/(e|i|[^q]u)us$/.test(lemma)) return [];
+  if (COMPARABLE_ADJECTIVES.has(lemma)) return ["comparable"];
   const regularSuperlative = first.endsWith("er") && first !== stem ? `${first}ri` : `${stem}issi`;
   if (comparative === `${stem}i` && superlative === regularSuperlative) return ["comparable"];
   return [
@@ -77,7 +87,8 @@ export function citeAdjective(record: WhitakerRecord): Citation[] {
     "3.3": `${first}, ${stem}is, ${stem}e`,
     "9.9": `${first}, indecl.`,
   }[record.inflectionClass];
-  return paradigm && first ? [{ pos: "adj", paradigm, notes: listDegreeNotes(record) }] : [];
+  if (!paradigm || !first) return [];
+  return [{ pos: "adj", paradigm, notes: listDegreeNotes(getLemma(paradigm), record) }];
 }
 
 export function citeNumeral({ stems, inflectionClass, subtype }: WhitakerRecord): Citation[] {

@@ -1,4 +1,5 @@
 import type { Citation } from "./cite-nominals";
+import { INTRANSITIVE_LEMMA, TRANSITIVE_WITHOUT_SUPINE } from "./lemma-lists";
 import type { WhitakerRecord } from "./whitaker-records";
 
 /** The first person, the second person and the infinitive; "~" is the present stem. */
@@ -29,27 +30,16 @@ const IMPERSONAL_PARTS: Record<string, string> = {
   "3.2": "~t  ~re",
 };
 
-/** Common verbs with no personal passive that Whitaker leaves unmarked. */
-const INTRANSITIVE_LEMMA = new RegExp(
-  `^(${[
-    "(ad|per|e|de|sub|super|inter|pro)?venio",
-    "(abs|ac|de|dis|ex|in|pro|re|se|suc)cedo",
-    "(ac|con|de|oc|pro|re|suc)?curro",
-    "(ab|ex|inter|per|prod|red|ven)eo",
-    "(per|re)?maneo",
-    "(con|per|pro)fugio",
-    "(as|con|ex|re)?surgo",
-    "(de|ex|in|ob|re|sub)sisto",
-    "(di|ex|in|ob|re)sto",
-    "(af|con|de|in)?fluo",
-    "(dis)?placeo",
-    "cado|cresco|dormio|erro|pugno|quiesco|servio|nubo|vivo|ambulo|egeo|faveo|floreo",
-    "ardeo|caleo|fulgeo|haereo|immineo|invideo|lateo|luceo|noceo|(ap)?pareo|pateo|pendeo|sedeo|studeo",
-  ].join("|")})$`,
-);
-
-function isIntransitive({ subtype }: WhitakerRecord): boolean {
-  return subtype === "intransitive";
+function isIntransitive(lemma: string, records: WhitakerRecord[]): boolean {
+  const isStative =
+    /(eo|sco)$/.test(lemma) &&
+    records.every(({ stems }) => !stems[3]) &&
+    !TRANSITIVE_WITHOUT_SUPINE.test(lemma);
+  return (
+    isStative ||
+    INTRANSITIVE_LEMMA.test(lemma) ||
+    records.every(({ subtype }) => subtype === "intransitive")
+  );
 }
 
 /** `records` are variants of one verb, the usual one first. */
@@ -80,7 +70,10 @@ export function citeVerb(records: [WhitakerRecord, ...WhitakerRecord[]]): Citati
   if (perfect && perfects.size > 1 && !hasPassivePerfect)
     notes.push(`perfect=${[...perfects].join("/")}`);
   if (supine && supines.size > 1) notes.push(`supine=${[...supines].join("/")}`);
-  if (records.every(isIntransitive) || INTRANSITIVE_LEMMA.test(lemma)) notes.push("intransitive");
+  if (isIntransitive(lemma, records)) notes.push("intransitive");
+  // A compound that keeps the a of facio follows it: patefac, and patefio as the passive.
+  if (lemma.endsWith("facio"))
+    notes.push(`imp pres act 2 sg=${present} (${present}e)`, "suppletive-passive");
 
   const paradigm = [lemma, secondPerson, ...middleParts, infinitive].filter(Boolean).join(", ");
   return [{ pos: "verb", paradigm, notes }];

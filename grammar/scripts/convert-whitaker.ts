@@ -2,8 +2,9 @@
 import { writeFileSync } from "node:fs";
 import { createSpellingKey } from "../src/latin/lexicon/spelling";
 import { createLookupKey } from "../src/text/lookup-key";
-import { citeAdjective, citeNoun, citeNumeral, type Citation } from "./cite-nominals";
+import { citeAdjective, citeNoun, citeNumeral, getLemma, type Citation } from "./cite-nominals";
 import { citeVerb } from "./cite-verbs";
+import { BYFORM_LEMMAS } from "./lemma-lists";
 import { readWhitakerRecords, type WhitakerRecord } from "./whitaker-records";
 
 type Variants = [WhitakerRecord, ...WhitakerRecord[]];
@@ -101,8 +102,9 @@ const records = readWhitakerRecords(inputPath)
 const linesBySection = new Map<string, { pos: string; rank: number; lines: string[] }>();
 const seenLines = new Set<string>();
 for (const variants of groupVariants(records)) {
-  const rank = getRank(variants[0]);
   for (const { pos, paradigm, notes } of citeVariants(variants)) {
+    const isByform = BYFORM_LEMMAS[pos]?.has(getLemma(paradigm));
+    const rank = Math.max(getRank(variants[0]), isByform ? RARE_RANK : 1);
     const line = notes.length > 0 ? `${paradigm} | ${notes.join("; ")}` : paradigm;
     if (seenLines.has(`${pos} ${line}`)) continue;
     seenLines.add(`${pos} ${line}`);

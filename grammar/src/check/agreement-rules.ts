@@ -9,6 +9,8 @@ import {
   hasOwnPreposition,
   hasPreposition,
   isCoordinated,
+  isInNominalAbsolute,
+  isSubjectPredicate,
   type IndexedClaim,
 } from "./tree";
 
@@ -55,11 +57,10 @@ const constrainApposition: SyntaxRule = (claim, index, claims) => {
 /** A predicate adjective agrees with the subject, unless it is a neuter used as a noun. */
 const constrainPredicateAdjective: SyntaxRule = (claim, index, claims) => {
   const head = findHead(claims, index);
-  const isPredicate =
-    claim.function === "nome_predicato" || claim.function === "predicativo_soggetto";
   if (
     !head ||
-    !isPredicate ||
+    !isSubjectPredicate(claim) ||
+    isInNominalAbsolute(claims, index) ||
     (claim.pos !== "adj" && claim.pos !== "verb") ||
     hasPreposition(claims, index)
   )
@@ -68,6 +69,9 @@ const constrainPredicateAdjective: SyntaxRule = (claim, index, claims) => {
     (word) => word.claim.function === "soggetto",
   );
   if (!subject || isCoordinated(claims, subject.index)) return [];
+  // It may follow a verb that agrees by sense: pars incolumes redierunt.
+  if (subject.claim.number === "sg" && claim.number === "pl" && head.claim.number === "pl")
+    return [createAgreement(index, subject.index, ["case"])];
   return [
     {
       rule: "agreement",
@@ -83,6 +87,8 @@ const constrainPredicateAdjective: SyntaxRule = (claim, index, claims) => {
 
 const constrainConjunct: SyntaxRule = (claim, index, claims) => {
   if (!claim.case || !hasCoordinator(claims, index) || hasOwnPreposition(claims, index)) return [];
+  // A genitive and an ablative of quality may be joined: magni ingenii et summa virtute.
+  if (claim.function === "qualita") return [];
   const previous = findPeers(claims, index).findLast(
     (peer) => peer.index < index && peer.claim.pos === claim.pos,
   );

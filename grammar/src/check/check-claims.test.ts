@@ -106,6 +106,46 @@ test.each([
     "a clause with sum under a participle",
     "missi mitto predicato - verb part perf pass nom m pl; cum cum subordinante 2 conj; esset sum predicato 0 verb subj impf act 3 sg",
   ],
+  [
+    "a verbless ablativo assoluto",
+    "Hannibale Hannibal soggetto 3 noun abl m sg; duce dux predicativo_soggetto 3 noun abl m sg; Poeni Poeni soggetto 3 noun nom m pl; vicerunt vinco predicato - verb ind perf act 3 pl",
+  ],
+  [
+    "milia as the plural of mille, with agreement by sense",
+    "duo duo attributo 1 num nom n pl; milia mille soggetto 3 num nom n pl; hostium hostis partitivo 1 noun gen m pl; capti capio predicato - verb part perf pass nom m pl; sunt sum predicato 3 verb ind pres act 3 pl",
+  ],
+  [
+    "a plural predicate adjective of a collective",
+    "pars pars soggetto 2 noun nom f sg; incolumes incolumis predicativo_soggetto 2 adj nom m pl; redierunt redeo predicato - verb ind perf act 3 pl",
+  ],
+  [
+    "a plural relative after a collective",
+    "equitatum equitatus oggetto 1 noun acc m sg; praemittit praemitto predicato - verb ind pres act 3 sg; qui qui soggetto 3 pron nom m pl; videant video predicato 0 verb subj pres act 3 pl",
+  ],
+  [
+    "a relative attracted to its predicate noun",
+    "Thebae Thebae soggetto - noun nom f pl; quod qui soggetto 3 pron nom n sg; caput caput nome_predicato 3 noun nom n sg; est sum copula 0 verb ind pres act 3 sg",
+  ],
+  [
+    "the object of a gerundive",
+    "urbis urbs oggetto 1 noun gen f sg; capiendae capio predicato 3 verb gerundive gen f sg; causa causa preposizione 1 prep; venit venio predicato - verb ind perf act 3 sg",
+  ],
+  [
+    "videor as a deponent",
+    "mihi ego termine 1 pron dat sg; videris videor predicato - verb ind pres dep 2 sg; errare erro infinito_retto 1 verb inf pres act",
+  ],
+  [
+    "a genitive and an ablative of quality",
+    "vir vir soggetto 1 noun nom m sg; erat sum copula - verb ind impf act 3 sg; magni magnus attributo 3 adj gen n sg; ingenii ingenium qualita 1 noun gen n sg; et et coordinante 6 conj; summa summus attributo 6 adj abl f sg; virtute virtus qualita 1 noun abl f sg",
+  ],
+  [
+    "a plural verb after a subject with companions",
+    "dux dux soggetto 3 noun nom m sg; cum cum preposizione 2 prep; principibus princeps compagnia 3 noun abl m pl; capiuntur capio predicato - verb ind pres pass 3 pl",
+  ],
+  [
+    "a name as the subject of a first person",
+    "Themistocles Themistocles soggetto 1 noun nom m sg; veni venio predicato - verb ind perf act 1 sg; ad ad preposizione 3 prep; te tu moto_a_luogo 1 pron acc sg",
+  ],
 ])("accepts %s", (_, sentence) => {
   expect(listObjections(sentence)).toEqual([]);
 });
@@ -116,6 +156,20 @@ test("an ambiguous form lists its other readings and what decides", () => {
   );
   expect(check.otherReadings.map(formatTag)).toEqual(["nom f sg", "voc f sg"]);
   expect(check.decidedBy).toEqual({ rule: "preposition", tokenIndex: 0 });
+});
+
+test.each([
+  "castra castra oggetto - noun acc n pl",
+  "suam suus attributo - adj acc f sg",
+  "eris sum predicato - verb ind fut act 2 sg",
+])("no marginal word is offered as another reading of %s", (word) => {
+  const [{ otherReadings, lexeme }] = checkText(word);
+  expect(otherReadings.filter(({ lemma }) => lemma !== lexeme.lemma)).toEqual([]);
+});
+
+test("a common word is offered as another reading", () => {
+  const [{ otherReadings }] = checkText("legis lex specificazione - noun gen f sg");
+  expect(otherReadings.map(({ lemma }) => lemma)).toEqual(["lego"]);
 });
 
 test("other readings that differ only in gender are merged", () => {

@@ -1,7 +1,7 @@
 import type { LogicalFunction } from "../syntax-terms";
-import { createCaseConstraint, isFiniteVerb } from "./constraints";
+import { createAgreement, createCaseConstraint, isFiniteVerb } from "./constraints";
 import type { Case, LanguageEngine, SyntaxRule } from "./language-engine";
-import { findHead, hasPreposition } from "./tree";
+import { findHead, hasPreposition, isInNominalAbsolute, isSubjectPredicate } from "./tree";
 
 const OBLIQUE_CASES: Case[] = ["gen", "dat", "acc", "abl", "loc"];
 
@@ -37,6 +37,10 @@ export function createGovernmentRules(engine: LanguageEngine): SyntaxRule[] {
   };
 
   const constrainFunction: SyntaxRule = (claim, index, claims) => {
+    const head = findHead(claims, index);
+    // The object of a gerundive takes its case: urbis capiendae causa.
+    if (claim.function === "oggetto" && head?.claim.mood === "gerundive")
+      return [createAgreement(index, head.index, ["case"])];
     const cases =
       claim.function && (engine.functionCases[claim.function] ?? FUNCTION_CASES[claim.function]);
     return cases && !hasPreposition(claims, index)
@@ -46,8 +50,7 @@ export function createGovernmentRules(engine: LanguageEngine): SyntaxRule[] {
 
   const constrainPredicateCase: SyntaxRule = (claim, index, claims) => {
     const head = findHead(claims, index);
-    const isPredicate =
-      claim.function === "nome_predicato" || claim.function === "predicativo_soggetto";
+    const isPredicate = isSubjectPredicate(claim) && !isInNominalAbsolute(claims, index);
     if (!head || !isPredicate || !isFiniteVerb(head.claim) || hasPreposition(claims, index))
       return [];
     return [createCaseConstraint("function", index, ["nom"], head.index)];

@@ -2,8 +2,8 @@
 import type { FeatureValue } from "../codes";
 import type { WordClaim } from "../types";
 import { createAgreement, differ, isFiniteVerb } from "./constraints";
-import type { SyntaxRule } from "./language-engine";
-import { findHead, isCoordinated, type IndexedClaim } from "./tree";
+import type { LanguageEngine, SyntaxRule } from "./language-engine";
+import { findHead, findPredicateNoun, isCoordinated, type IndexedClaim } from "./tree";
 
 /** A pronoun lies at most this many heads below the verb of its clause. It also ends a cycle. */
 const MAX_CLAUSE_DEPTH = 4;
@@ -21,18 +21,34 @@ function findClauseVerb(claims: WordClaim[], index: number): IndexedClaim | unde
   return undefined;
 }
 
-/** A relative pronoun has the gender and number of the noun on which its clause depends. */
-export function createRelativeRule(lemmas: string[]): SyntaxRule {
+/**
+ * A relative pronoun has the gender and number of the noun on which its clause depends, or else of
+ * its predicate noun (Thebae, quod caput est). It may be plural after a collective.
+ */
+export function createRelativeRule(
+  lemmas: string[],
+  allowsNumberMismatch: LanguageEngine["allowsNumberMismatch"],
+): SyntaxRule {
   return (claim, index, claims) => {
     if (!lemmas.includes(claim.lemma) || claim.function === "attributo") return [];
     const verb = findClauseVerb(claims, index);
     const antecedent = verb && findHead(claims, verb.index);
     if (
+      !verb ||
       !antecedent?.claim.case ||
       antecedent.claim.pos === "verb" ||
       isCoordinated(claims, antecedent.index)
     )
       return [];
+    const predicate = findPredicateNoun(claims, verb.index);
+    const isAttracted =
+      claim.function === "soggetto" &&
+      predicate !== undefined &&
+      predicate.gender === claim.gender &&
+      predicate.number === claim.number;
+    const agreesBySense =
+      antecedent.claim.number === "sg" && allowsNumberMismatch(antecedent.claim, claim);
+    if (isAttracted || agreesBySense) return [];
     return [createAgreement(index, antecedent.index, ["gender", "number"])];
   };
 }

@@ -1,3 +1,4 @@
+import { startsWithCapital } from "../text/characters";
 import type { WordClaim } from "../types";
 import {
   agreeIn,
@@ -7,7 +8,14 @@ import {
   isFiniteVerb,
 } from "./constraints";
 import type { Constraint, LanguageEngine, SyntaxRule } from "./language-engine";
-import { findDependents, findHead, hasPreposition, isCoordinated } from "./tree";
+import {
+  findDependents,
+  findHead,
+  findPredicateNoun,
+  hasPreposition,
+  isCoordinated,
+  isInNominalAbsolute,
+} from "./tree";
 
 function createFiniteConstraint(
   engine: LanguageEngine,
@@ -15,15 +23,19 @@ function createFiniteConstraint(
   subjectIndex: number,
   verbIndex: number,
 ): Constraint {
-  // The verb may agree with all its subjects, with the nearest, or with a predicate noun.
+  const verbNumber = claims[verbIndex]?.number;
+  const hasCompanion = [subjectIndex, verbIndex]
+    .flatMap((index) => findDependents(claims, index))
+    .some(
+      ({ claim, index }) =>
+        claim.function === "compagnia" && index > subjectIndex && index < verbIndex,
+    );
+  // The verb may agree with all its subjects, with the nearest, with a predicate noun, or with the
+  // subject and its companions: dux cum principibus capiuntur.
   const isNumberFree =
     isCoordinated(claims, subjectIndex) ||
-    findDependents(claims, verbIndex).some(
-      ({ claim }) =>
-        claim.function === "nome_predicato" &&
-        claim.pos === "noun" &&
-        claim.number === claims[verbIndex]?.number,
-    );
+    findPredicateNoun(claims, verbIndex)?.number === verbNumber ||
+    (hasCompanion && verbNumber === "pl");
   return {
     rule: "subject_verb",
     tokenIndex: subjectIndex,
@@ -32,7 +44,10 @@ function createFiniteConstraint(
       if (!subject.case || !isFiniteVerb(verb)) return true;
       if (subject.case !== "nom" && !(subject.case === "voc" && verb.person === "2")) return false;
       const needsThirdPerson = subject.pos === "noun" && subject.case === "nom" && !isNumberFree;
-      if (needsThirdPerson && verb.mood !== "imp" && differ(verb.person, "3")) return false;
+      // Writers may name themselves: Themistocles veni ad te.
+      const isSpeaker = verb.person === "1" && startsWithCapital(subject.lemma);
+      if (needsThirdPerson && !isSpeaker && verb.mood !== "imp" && differ(verb.person, "3"))
+        return false;
       return (
         isNumberFree ||
         agreeIn("number", subject, verb) ||
@@ -47,6 +62,7 @@ export function createSubjectRule(engine: LanguageEngine): SyntaxRule {
   return (claim, index, claims) => {
     const head = findHead(claims, index);
     if (!head || claim.function !== "soggetto" || hasPreposition(claims, index)) return [];
+    if (!head.claim.case && isInNominalAbsolute(claims, index)) return [];
     if (isFiniteVerb(head.claim))
       return [createFiniteConstraint(engine, claims, index, head.index)];
     // The nominative goes with a historical infinitive and with videor or dicor.

@@ -68,3 +68,26 @@ export function hasPreposition(claims: WordClaim[], index: number): boolean {
     )
   );
 }
+
+export function isSubjectPredicate(claim: WordClaim): boolean {
+  return claim.function === "nome_predicato" || claim.function === "predicativo_soggetto";
+}
+
+/** True for either word of a verbless ablativo assoluto, which depends on another clause's verb. */
+export function isInNominalAbsolute(claims: WordClaim[], index: number): boolean {
+  const head = findHead(claims, index);
+  if (claims[index]?.case !== "abl" || !head) return false;
+  const ablatives = [...findDependents(claims, head.index), ...findDependents(claims, index)]
+    .map(({ claim }) => claim)
+    .filter((claim) => claim.case === "abl");
+  return (
+    ablatives.some((claim) => claim.function === "soggetto") && ablatives.some(isSubjectPredicate)
+  );
+}
+
+/** The noun, if any, that is the predicate of the verb at `verbIndex`. */
+export function findPredicateNoun(claims: WordClaim[], verbIndex: number): WordClaim | undefined {
+  return findDependents(claims, verbIndex).find(
+    ({ claim }) => claim.function === "nome_predicato" && claim.pos === "noun",
+  )?.claim;
+}

@@ -101,7 +101,7 @@ const constrainAddress: SyntaxRule = (claim, index, claims) => {
   return isAddress ? [createCaseConstraint("function", head.index, ["voc", "gen"], index)] : [];
 };
 
-const relativeRule = createRelativeRule(["ὅς", "ὅσπερ"]);
+const relativeRule = createRelativeRule(["ὅς", "ὅσπερ"], allowsNumberMismatch);
 
 /** A genitive plural has often absorbed its antecedent: οὐδὲν ὧν λέγουσι. */
 const constrainRelative: SyntaxRule = (claim, index, claims) =>

@@ -58,7 +58,7 @@ test.each([
   ["Boiorigis", "Boiorix, -igis, m.", "gen m sg", "Boiorige"],
   ["Morinos", "Morini, -orum, m. pl.", "acc m pl", "Morinis"],
   ["Evandro", "Evander, -dri, m.", "dat m sg", "Evandrum"],
-  ["Thesea", "Theseus, -i, m.", "acc m sg", "Theseu"],
+  ["Pelea", "Peleus, -i, m.", "acc m sg", "Peleu"],
 ])("%s is inflected from the paradigm %s", (surface, paradigm, tag, otherForm) => {
   const { verdict, lexeme } = checkForm(surface, paradigm.split(",")[0], "noun", tag, paradigm);
   expect({ verdict, ...lexeme }).toMatchObject({

@@ -1,4 +1,5 @@
 import type { FormCheck } from "../check/language-engine";
+import { areFeaturesCompatible } from "../tags";
 import { startsWithCapital } from "../text/characters";
 import { createLookupKey } from "../text/lookup-key";
 import type { Lexeme, WordClaim } from "../types";
@@ -57,6 +58,14 @@ function extendTable(lexeme: Lexeme, { features, isRare }: Ending): Lexeme {
   return { ...lexeme, inflection: { ...lexeme.inflection, traits: [...traits] } };
 }
 
+/** The vocative of the noun Romani adds nothing to that of the adjective Romanus. */
+function hasSameCell(matches: Match[], { ending: { features } }: Match): boolean {
+  return matches.some(
+    ({ ending }) =>
+      ending.features.case === features.case && areFeaturesCompatible(ending.features, features),
+  );
+}
+
 /** Undefined when `matches` is empty, so that the next source of forms can be tried. */
 function judgeMatches(claim: WordClaim, matches: Match[]): FormCheck | undefined {
   const fitting = matches.filter((match) => fitsClaim(claim, match));
@@ -65,12 +74,13 @@ function judgeMatches(claim: WordClaim, matches: Match[]): FormCheck | undefined
     (fitting.length > 0 ? fitting : matches).map((match) => match.entry),
   );
   if (!entry) return undefined;
-  const lemmaReadings = matches.flatMap((match) =>
-    listMatchReadings(
-      match,
-      match.ending.isRare || (match.entry !== entry && isRareEntry(claim.surface, match)),
-    ),
-  );
+  const ownMatches = matches.filter((match) => match.entry === entry);
+  const lemmaReadings = matches.flatMap((match) => {
+    const isRedundant =
+      match.entry !== entry &&
+      (isRareEntry(claim.surface, match) || hasSameCell(ownMatches, match));
+    return listMatchReadings(match, match.ending.isRare || isRedundant);
+  });
   const { lexeme } = entry;
   const ending = fitting.find((match) => match.entry === entry)?.ending;
   return ending

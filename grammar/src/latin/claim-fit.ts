@@ -5,6 +5,7 @@ import type { Reading, WordClaim } from "../types";
 import type { Match } from "./form-index";
 import { createSpellingKey } from "./lexicon/spelling";
 import { listMatchReadings } from "./readings";
+import { hasDeponentForms } from "./traits";
 
 const NOMINALS: PartOfSpeech[] = ["noun", "adj", "pron", "num"];
 const LEMMA_WITH_DEGREE = /(ior|minor|ius|minus|plus|plures|magis)$|(im|rem|summ)(us|e)$/;
@@ -30,8 +31,7 @@ function fitsPartOfSpeech(claim: WordClaim, reading: Reading): boolean {
 function getComparedFeatures(claim: WordClaim, reading: Reading, traits: string[]): Features {
   const features: Features = { ...reading };
   const isActiveInSense = claim.voice === "act" || claim.voice === "dep";
-  if (isActiveInSense && (reading.voice === "dep" || traits.includes("semideponent")))
-    features.voice = undefined;
+  if (isActiveInSense && hasDeponentForms(traits)) features.voice = undefined;
   if (reading.lemma.endsWith("fio")) features.voice = undefined;
   if (reading.mood === "gerund") Object.assign(features, { gender: "n", number: "sg" });
 

@@ -52,6 +52,24 @@ test.each([
   ["redeo", "verb", "inf perf", "redisse"],
   ["fio", "verb", "inf pres", "fieri"],
   ["nolo", "verb", "ind pres 3 sg", "non vult"],
+  ["laudo", "verb", "inf fut pass", "laudatum iri"],
+  ["hortor", "verb", "inf fut", "hortaturum esse"],
+  ["sum", "verb", "inf fut", "futurum esse, fore"],
+  ["desum", "verb", "inf fut", "defuturum esse"],
+  ["patefacio", "verb", "imp pres act 2 sg", "patefac"],
+  ["revertor", "verb", "ind perf act 3 sg", "revertit"],
+  ["orior", "verb", "imp pres 2 sg", "orere"],
+  ["seco", "verb", "part fut nom m sg", "secaturus"],
+  ["spes", "noun", "acc pl", "spes"],
+  ["quercus", "noun", "dat pl", "quercubus"],
+  ["Dareus", "noun", "acc sg", "Dareum"],
+  ["Orpheus", "noun", "voc sg", "Orpheu"],
+  ["Ephesus", "noun", "loc sg", "Ephesi"],
+  ["senex", "adj", "abl m sg pos", "sene"],
+  ["iuvenis", "adj", "nom m sg comp", "iunior"],
+  ["tristis", "adj", "nom m sg comp", "tristior"],
+  ["benevolus", "adj", "nom m sg sup", "benevolentissimus"],
+  ["dives", "adj", "nom n pl pos", "ditia"],
 ])("the table of %s (%s) has %s: %s", (lemma, pos, tag, expected) => {
   expect(getCell(lemma, pos, tag)).toBe(expected);
 });
@@ -65,6 +83,17 @@ test.each([
   ["facio", "verb", "pres pass"],
   ["licet", "verb", "1"],
   ["odi", "verb", "pres"],
+  ["patefacio", "verb", "pres pass"],
+  ["persuadeo", "verb", "pass"],
+  ["senesco", "verb", "pass"],
+  ["morior", "verb", "supine"],
+  ["morior", "verb", "gerundive"],
+  ["pudet", "verb", "inf fut"],
+  ["lux", "noun", "gen pl"],
+  ["aurum", "noun", "pl"],
+  ["ops", "noun", "nom sg"],
+  ["arduus", "adj", "comp"],
+  ["memor", "adj", "nom n pl"],
 ])("the table of %s (%s) has no %s", (lemma, pos, tag) => {
   expect(getCell(lemma, pos, tag)).toBe("");
 });
@@ -78,6 +107,17 @@ test.each([
   ["jubeo", "verb", "iubeo, -es, iussi, iussum, -ēre"],
   ["miles", "noun", "miles, militis, m."],
   ["fortis", "adj", "fortis, -e"],
+  ["diffundo", "verb", "diffundo, -is, diffudi, diffusum, -ĕre"],
+  ["eicio", "verb", "eicio, -is, eieci, eiectum, -ĕre"],
+  ["interimo", "verb", "interimo, -is, interemi, interemptum, -ĕre"],
+  ["pungo", "verb", "pungo, -is, pupugi, punctum, -ĕre"],
+  ["occumbo", "verb", "occumbo, -is, occubui, occubitum, -ĕre"],
+  ["existo", "verb", "exsisto, -is, exstiti, -ĕre"],
+  ["aquila", "noun", "aquila, -ae, f."],
+  ["Cyprus", "noun", "Cyprus, -i, f."],
+  ["Senones", "noun", "Senones, -um, m. pl."],
+  ["proximus", "adj", "propior, propius"],
+  ["breviter", "adv", "breviter, brevius, brevissime"],
 ])("%s (%s) is cited as %s", (lemma, pos, expected) => {
   expect(getLexeme(lemma, pos).paradigm).toBe(expected);
 });

@@ -49,9 +49,12 @@ export function selectEntry(claim: WordClaim, entries: Entry[]): Entry | undefin
   if (entries.length < 2) return entries[0];
   const claimedInflection = parseClaimedParadigm(claim);
   const lemmaKey = createSpellingKey(claim.lemma);
+  // The adjective proximus is a degree of propior, not the noun that has the same lemma.
+  const hasClaimedLemma = ({ lemma, pos }: Lexeme): boolean =>
+    createSpellingKey(lemma) === lemmaKey && (pos !== "noun" || claim.pos !== "adj");
   const scores = entries.map(
     ({ lexeme }) =>
-      (createSpellingKey(lexeme.lemma) === lemmaKey ? 1000 : 0) +
+      (hasClaimedLemma(lexeme) ? 1000 : 0) +
       (startsWithCapital(lexeme.lemma) === startsWithCapital(claim.lemma) ? 100 : 0) +
       (lexeme.pos === claim.pos ? 10 : 0) +
       countSharedParts(lexeme.inflection, claimedInflection),

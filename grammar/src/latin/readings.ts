@@ -27,6 +27,7 @@ const FEATURE_PENALTIES: Partial<Record<FeatureValue, number>> = {
   fut: 0.2,
   futperf: 0.3,
   pass: 0.1,
+  dep: 0.1,
   supine: 1.5,
 };
 
@@ -99,13 +100,24 @@ function repeatsMatch(match: Match, likelier: Match): boolean {
   );
 }
 
+/** A less common word that only happens to spell a basic one: castra from castro, eris from era. */
+function isMarginalMatch({ entry, ending }: Match, likelier: Match): boolean {
+  const { case: grammaticalCase, mood, person } = ending.features;
+  const isInflected = grammaticalCase !== undefined || mood !== undefined;
+  const spellsBasicWord = likelier.entry.rank <= 1 && !likelier.ending.isRare;
+  const minRank = person === "1" || person === "2" ? 2 : 3;
+  return isInflected && spellsBasicWord && entry.rank >= minRank;
+}
+
 export function findLatinReadings(surface: string): FormReading[] {
   return findMatches(surface).flatMap((match, index, matches) => {
     const isRare =
       match.ending.isRare ||
       match.ending.features.case === "voc" ||
       isRareEntry(surface, match) ||
-      matches.slice(0, index).some((likelier) => repeatsMatch(match, likelier));
+      matches
+        .slice(0, index)
+        .some((likelier) => repeatsMatch(match, likelier) || isMarginalMatch(match, likelier));
     return listMatchReadings(match, isRare);
   });
 }

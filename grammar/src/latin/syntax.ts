@@ -16,7 +16,7 @@ const takesSubjunctive = createLemmaTest("quominus dummodo nedum licet utinam qu
 
 const isCollective = createLemmaTest(`
   pars multitudo turba plebs vulgus populus exercitus iuventus nobilitas civitas manus numerus
-  uterque quisque alius alter mille`);
+  equitatus peditatus gens uterque quisque alius alter mille milia`);
 
 const takesAblative = createLemmaTest(`
   utor abutor fruor perfruor fungor defungor vescor careo nitor dignus indignus fretus praeditus`);
@@ -112,6 +112,6 @@ const constrainCompoundForm: SyntaxRule = (claim, index, claims) => {
 export const SYNTAX_RULES: SyntaxRule[] = [
   constrainGovernedComplement,
   constrainCompoundForm,
-  createRelativeRule(["qui"]),
+  createRelativeRule(["qui"], allowsNumberMismatch),
   createPersonRule({ ego: "1", nos: "1", tu: "2", vos: "2" }),
 ];

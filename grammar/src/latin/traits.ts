@@ -6,6 +6,11 @@ import type { Ending } from "./endings/ending-table";
 import { isCellKey, type Stem } from "./stems";
 
 const PERFECT_TENSES: (FeatureValue<"tense"> | undefined)[] = ["perf", "plup", "futperf"];
+const DIRECT_CASES: (FeatureValue<"case"> | undefined)[] = ["nom", "acc", "voc"];
+
+export function hasDeponentForms(traits: string[]): boolean {
+  return traits.includes("deponent") || traits.includes("semideponent");
+}
 
 function isPerfectSystem(features: Features): boolean {
   return PERFECT_TENSES.includes(features.tense);
@@ -29,38 +34,46 @@ function isReplaced({ stems }: Inflection, stem: Stem, features: Features): bool
 function isMissing({ traits }: Inflection, features: Features): boolean {
   const { mood, tense, voice } = features;
   if (features.case === "loc") return !traits.includes("locative") && !traits.includes("name");
-  if (traits.includes("deponent")) {
-    // A deponent keeps the active participles and the future infinitive.
-    return voice === "act" && mood !== "part" && !(mood === "inf" && tense === "fut");
-  }
-  return false;
+  if (!traits.includes("deponent")) return false;
+  // A deponent keeps the active participles and future infinitive, and revertor its active perfect.
+  if (mood === "inf" && tense === "fut") return voice === "pass";
+  return voice === "act" && mood !== "part" && !isPerfectSystem(features);
 }
 
-function isUnusual({ traits }: Inflection, stem: Stem, features: Features): boolean {
-  const { mood, voice, person, number, degree } = features;
-  const isPassive = voice === "pass" || mood === "gerundive";
-  if (features.case === "loc" && !traits.includes("locative")) return true;
-  if (number === "sg" && traits.includes("plural")) return true;
-  if (number === "pl" && traits.includes("singular")) return true;
-  if (degree === "comp") return stem.key !== "comparative" && !traits.includes("comparable");
-  if (degree === "sup") return stem.key !== "superlative" && !traits.includes("comparable");
+function isUnusualVerbForm({ traits }: Inflection, stem: Stem, features: Features): boolean {
+  const { mood, tense, voice, person, number } = features;
   if (traits.includes("impersonal")) {
     const isThirdSingular = person === "3" && number === "sg" && mood !== "imp";
-    return isPassive || !(isThirdSingular || mood === "inf");
+    return voice === "pass" || !(isThirdSingular || (mood === "inf" && tense !== "fut"));
   }
+  if (mood === "gerundive") return traits.includes("intransitive");
   if (traits.includes("semideponent"))
     return voice === (isPerfectSystem(features) ? "act" : "pass");
+  if (voice !== "pass" || traits.includes("deponent")) return false;
   // fio serves as the passive of facio in the present system.
-  if (traits.includes("suppletive-passive")) return voice === "pass" && !isPerfectSystem(features);
-  return isPassive && traits.includes("intransitive");
+  const isSupplied = traits.includes("suppletive-passive") && stem.key === "present";
+  return isSupplied || traits.includes("intransitive");
+}
+
+function isUnusual(inflection: Inflection, stem: Stem, features: Features): boolean {
+  const { traits } = inflection;
+  const { gender, number, degree } = features;
+  if (features.case === "loc" && !traits.includes("locative")) return true;
+  if (number === "sg" && traits.includes("plural")) return true;
+  if (number === "pl" && traits.includes("singular")) return !isCellKey(stem.key);
+  if (degree === "comp") return stem.key !== "comparative" && !traits.includes("comparable");
+  if (degree === "sup") return stem.key !== "superlative" && !traits.includes("comparable");
+  if (traits.includes("no-neuter-plural"))
+    return gender === "n" && number === "pl" && DIRECT_CASES.includes(features.case);
+  return isUnusualVerbForm(inflection, stem, features);
 }
 
 function relabelFeatures(inflection: Inflection, features: Features): Features {
   const { traits } = inflection;
   if (features.voice) {
-    const isDeponent =
-      traits.includes("deponent") ||
-      (traits.includes("semideponent") && features.voice === "pass" && isPerfectSystem(features));
+    const isDeponent = isPerfectSystem(features)
+      ? features.voice === "pass" && hasDeponentForms(traits)
+      : traits.includes("deponent");
     return isDeponent ? { ...features, voice: "dep" } : features;
   }
   const [gender, secondGender] = listGenders(inflection);

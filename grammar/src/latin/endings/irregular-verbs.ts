@@ -15,7 +15,7 @@ export const SUM = joinTables(
     imp fut   |               | esto          | esto          |         | estote  | sunto
   `),
   defineCell("inf pres act", "esse"),
-  defineCell("inf fut act", "fore"),
+  defineCell("inf fut act", "(fore)"),
 );
 
 /** pro- keeps its old d before a vowel: prosum, prodes. */

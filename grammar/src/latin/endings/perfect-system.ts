@@ -58,6 +58,7 @@ export const SUPINE_SYSTEM = joinTables(
     subj plup   | us_essem | us_esses | us_esset | i_essemus | i_essetis | i_essent
   `),
   defineCell("inf perf pass", "um_esse"),
+  defineCell("inf fut pass", "um_iri"),
   defineCell("supine acc", "um"),
   defineCell("supine abl", "u"),
 );

@@ -60,7 +60,7 @@ unus, -a, -um | pattern=pronominal; stem=un
 duo, duae, duo | pattern=duo; stem=du
 ambo, ambae, ambo | pattern=duo; stem=amb
 tres, tria
-milia, milium | pattern=noun3-neuter-i; stem=mil/mill; n; plural
+milia, milium | pattern=noun3-neuter-i; nominative=mille; stem=mil/mill; n; plural
 `;
 
 const PREPOSITIONS = `
@@ -78,6 +78,11 @@ const OCCASIONAL_PREPOSITIONS = `
 adversum + acc. · circiter + acc. · clam + abl. o acc. · palam + abl. · pone + acc. · prope + acc.
 propius + acc. o dat. · procul + abl. · secundum + acc. · usque + acc. · versus + acc.
 causa + gen. · gratia + gen.
+`;
+
+/** Adverbs and nouns that some grammars call prepositions when they govern a case. */
+const RARE_PREPOSITIONS = `
+pridie + acc. o gen. · postridie + acc. o gen. · proxime + acc. o dat. · instar + gen.
 `;
 
 const CONJUNCTIONS = `
@@ -106,4 +111,5 @@ export const FUNCTION_WORDS = [
   ...parseEntries("num", 0, NUMERALS),
   ...parseEntries("prep", 2, OCCASIONAL_PREPOSITIONS),
   ...parseEntries("conj", 2, OCCASIONAL_CONJUNCTIONS),
+  ...parseEntries("prep", 4, RARE_PREPOSITIONS),
 ];
