@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { SAMPLE_TEXTS } from "../../dev/samples";
 import { expectAccessible } from "./support/accessibility";
-import { API_URL } from "./support/addresses";
+import { PORTS } from "./support/addresses";
 import { expect, test } from "./support/fixtures";
 import { createReadyPassage, signIn, type Student } from "./support/student";
 
@@ -11,6 +11,7 @@ const HANNIBAL = findSample("nepos-hannibal");
 const FABRICIUS = findSample("eutropius-fabricius");
 const SOCRATES = findSample("plato-socrates");
 
+const isApiUrl = ({ port }: URL) => port === PORTS.PORT;
 const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const getRow = (page: Page, { title }: { title: string }) =>
   page.getByRole("link", { name: title });
@@ -56,18 +57,18 @@ test("check 10: in airplane mode a saved passage shows its analysis and the tuto
   const [passage] = await openFilledLibrary(page, student);
   await context.setOffline(true);
   await expect(page.getByText(/Sei offline/)).toBeVisible();
-  const requestUrls: string[] = [];
-  page.on("request", (request) => requestUrls.push(request.url()));
+  const requestUrls: URL[] = [];
+  page.on("request", (request) => requestUrls.push(new URL(request.url())));
 
   await getRow(page, HANNIBAL).click();
   await expect(page.getByText(passage!.sentences[0]!.translation)).toBeVisible();
   await getButton(page, "pugna").click();
-  await expect(page.getByRole("dialog")).toContainText("ablativo femminile singolare");
+  await expect(page.getByRole("dialog")).toContainText("Ablativo femminile singolare");
   await getButton(page, "Chiudi").click();
-  await page.getByRole("button", { name: /Tutor/i }).first().click();
+  await getButton(page, "Tutor").first().click();
 
   await expect(page.getByText("Serve la connessione")).toBeVisible();
-  expect(requestUrls.filter((url) => url.startsWith(API_URL))).toEqual([]);
+  expect(requestUrls.filter(isApiUrl)).toEqual([]);
 });
 
 test("a lemma finds its form, and the result opens at that sentence", async ({ page, student }) => {
@@ -89,16 +90,16 @@ test("Greek is found in Latin letters", async ({ page, student }) => {
 
 test("filters narrow the list until they are removed", async ({ page, student }) => {
   await openFilledLibrary(page, student);
-  await chooseRowOption(page, HANNIBAL, "Aggiungi alle preferite");
+  await chooseRowOption(page, HANNIBAL, "Aggiungi ai preferiti");
   await getButton(page, "Filtri").click();
   const sheet = page.getByRole("dialog");
   await sheet.getByRole("checkbox", { name: "Latino" }).click();
-  await sheet.getByRole("checkbox", { name: "Preferite" }).click();
+  await sheet.getByRole("checkbox", { name: "Preferiti" }).click();
   await expectAccessible(page);
   await getButton(page, "Mostra 1 versione").click();
   await expect(page.getByRole("link")).toHaveText([/^Annibale/]);
 
-  await page.getByRole("checkbox", { name: "Preferite" }).click();
+  await page.getByRole("checkbox", { name: "Preferiti" }).click();
   await expect(page.getByRole("link")).toHaveCount(2);
 });
 
@@ -132,7 +133,7 @@ test("offline edits survive a restart, show as waiting, and then sync by themsel
 }) => {
   await openFilledLibrary(page, student);
   // Only the API is cut off, since the browser must still load the app at the restart.
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.route(isApiUrl, (route) => route.abort());
   await chooseRowOption(page, HANNIBAL, "Rinomina");
   await page.getByLabel("Titolo", { exact: true }).fill("I buoi");
   await getButton(page, "Salva").click();

@@ -38,8 +38,8 @@ const LemmaRow = memo(function LemmaRow(props: {
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
     >
       <View style={styles.texts}>
-        {senses.slice(0, MAX_ROW_SENSES).map(({ pos, paradigm, meanings }) => (
-          <View key={`${pos}|${paradigm}`}>
+        {senses.slice(0, MAX_ROW_SENSES).map(({ paradigm, meanings }) => (
+          <View key={paradigm}>
             <AppText variant="ancientSmall" color="textMuted" numberOfLines={2}>
               <AppText variant="ancientStrong">{lemma}</AppText>
               {paradigm.startsWith(lemma) ? paradigm.slice(lemma.length) : ` ${paradigm}`}

@@ -26,10 +26,10 @@ function LemmaHeader({ item }: { item: LexiconItem }): ReactNode {
         <AppText color="textMuted">{describeUsage(item)}</AppText>
       </View>
       <RowGroup>
-        {item.senses.map(({ pos, paradigm, meanings }) => (
-          <View key={`${pos}|${paradigm}`} style={styles.sense}>
+        {item.senses.map(({ paradigm, partsOfSpeech, meanings }) => (
+          <View key={paradigm} style={styles.sense}>
             <AppText variant="partOfSpeech" color="textMuted">
-              {PART_OF_SPEECH_TERMS[pos]}
+              {partsOfSpeech.map((pos) => PART_OF_SPEECH_TERMS[pos]).join(", ")}
             </AppText>
             {paradigm !== item.lemma && <AppText variant="ancientSmall">{paradigm}</AppText>}
             {meanings.length > 0 && <AppText variant="bodyStrong">{meanings.join("; ")}</AppText>}

@@ -19,7 +19,7 @@ test("a lemma is counted across passages, newest first", () => {
     lemma: "venio",
     count: 2,
     passageIds: [LATIN_PASSAGE.id, OLDER_PASSAGE.id],
-    senses: [{ pos: "verb", meanings: ["significato di venio"] }],
+    senses: [{ partsOfSpeech: ["verb"], meanings: ["significato di venio"] }],
   });
 });
 

@@ -14,7 +14,7 @@ export const LEXICON_ORDERS = ["frequency", "alphabetical", "recency"] as const;
 export type LexiconOrder = (typeof LEXICON_ORDERS)[number];
 
 /** Homographs, such as the two verbs "volo", are separate senses of one item. */
-export type Sense = { pos: PartOfSpeech; paradigm: string; meanings: string[] };
+export type Sense = { paradigm: string; partsOfSpeech: PartOfSpeech[]; meanings: string[] };
 
 /** How often something occurs, and in which passages, newest first. */
 export type Usage = { count: number; passageIds: string[] };
@@ -26,11 +26,12 @@ function addUse(item: LexiconItem, passageId: string, use: LemmaUse): void {
   const [, , pos, paradigm, meaning, count] = use;
   item.count += count;
   if (item.passageIds.at(-1) !== passageId) item.passageIds.push(passageId);
-  let sense = item.senses.find((other) => other.pos === pos && other.paradigm === paradigm);
+  let sense = item.senses.find((other) => other.paradigm === paradigm);
   if (!sense) {
-    sense = { pos, paradigm, meanings: [] };
+    sense = { paradigm, partsOfSpeech: [], meanings: [] };
     item.senses.push(sense);
   }
+  if (!sense.partsOfSpeech.includes(pos)) sense.partsOfSpeech.push(pos);
   if (meaning && !sense.meanings.includes(meaning)) sense.meanings.push(meaning);
 }
 
