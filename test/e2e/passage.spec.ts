@@ -9,7 +9,7 @@ function getButton(scope: Page | Locator, name: string | RegExp) {
 }
 
 function getSentence(page: Page, number: number) {
-  return page.getByRole("group", { name: `Frase ${number}` });
+  return page.getByRole("group", { name: `Frase ${number}`, exact: true });
 }
 
 function getSheet(page: Page) {
@@ -269,6 +269,22 @@ test("a passage reopens at the sentence where the student left it", async ({ pag
   await page.getByText(title).click();
   await expect(getSentence(page, 4)).toBeInViewport();
   await expect(getSentence(page, 1)).not.toBeInViewport();
+});
+
+test("a passage opened far into its text shows the earlier sentences on request", async ({
+  page,
+  student,
+}) => {
+  const sourceText = SAMPLE_TEXTS.slice(0, 2)
+    .map((sample) => sample.sourceText)
+    .join(" ");
+  const { id } = await createReadyPassage(student, { ...SAMPLE_TEXTS[0]!, sourceText });
+  await signIn(page, student);
+  await page.goto(`/passage/${id}?sentence=8`);
+  await expect(getSentence(page, 9)).toBeInViewport();
+
+  await getButton(page, "Mostra le 8 frasi precedenti").click();
+  await expect(getSentence(page, 1)).toBeInViewport();
 });
 
 test("on a tablet the translation stands beside its sentence", async ({ page, student }) => {

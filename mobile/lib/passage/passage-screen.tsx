@@ -13,7 +13,7 @@ import { PracticeBar } from "./actions/practice-bar";
 import { hasAnalysis } from "./generation-state";
 import type { PassageScreenProps } from "./passage-route";
 import { ReadingList } from "./reading-list";
-import type { ReadingView } from "./reading-rows";
+import { countSkippedSentences, type ReadingView } from "./reading-rows";
 
 export function PassageScreen({
   passage,
@@ -36,6 +36,20 @@ export function PassageScreen({
     setView(nextView);
   }
 
+  function showFromStart(): void {
+    setSelection(null);
+    setInitialSentenceIndex(0);
+  }
+
+  /** The sheet's "previous" can lead into a sentence that the list has skipped. */
+  function selectFromSheet(nextSelection: Selection | null): void {
+    const skippedCount = countSkippedSentences(passage.sentences, view, initialSentenceIndex);
+    if (nextSelection && nextSelection.sentenceIndex < skippedCount) {
+      setInitialSentenceIndex(nextSelection.sentenceIndex);
+    }
+    setSelection(nextSelection);
+  }
+
   return (
     <>
       <Screen width="wide">
@@ -55,17 +69,18 @@ export function PassageScreen({
           <PassageMenu passage={passage} />
         </TopBar>
         <ReadingList
-          key={view}
+          key={`${view}-${initialSentenceIndex}`}
           passage={passage}
           view={view}
           initialSentenceIndex={initialSentenceIndex}
+          onShowAll={showFromStart}
           onPositionChange={setReadingPosition}
           selection={selection}
           onSelect={setSelection}
         />
         {hasAnalysis(passage) && <PracticeBar passage={passage} />}
       </Screen>
-      <AnalysisSheet passage={passage} selection={selection} onSelect={setSelection} />
+      <AnalysisSheet passage={passage} selection={selection} onSelect={selectFromSheet} />
     </>
   );
 }

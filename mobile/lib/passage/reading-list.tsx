@@ -1,7 +1,9 @@
 import type { Passage } from "@chiosa/contract";
 import { useCallback, useMemo, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type ViewToken } from "react-native";
 import { AppText } from "@/lib/components/app-text";
+import { Button } from "@/lib/components/button";
 import { Card } from "@/lib/components/card";
 import { useScaledWidth } from "@/lib/hooks/use-font-scale";
 import { SPACING } from "@/lib/theme/theme";
@@ -9,7 +11,13 @@ import { narrowSelection, type Selection } from "@/lib/word/selection";
 import { getUntranslatedText } from "./generation-state";
 import { ParagraphRow } from "./paragraph-row";
 import { PassageHeader } from "./passage-header";
-import { buildReadingRows, findRowIndex, type ReadingRow, type ReadingView } from "./reading-rows";
+import {
+  buildReadingRows,
+  countSkippedSentences,
+  findRowIndex,
+  type ReadingRow,
+  type ReadingView,
+} from "./reading-rows";
 import { SentenceCard } from "./sentence-card";
 import { useSelectionScroll } from "./text/use-selection-scroll";
 
@@ -21,6 +29,8 @@ type Props = {
   passage: Passage;
   view: ReadingView;
   initialSentenceIndex: number;
+  /** Asks for a list that starts at the first sentence. */
+  onShowAll: () => void;
   onPositionChange: (sentenceIndex: number) => void;
   selection: Selection | null;
   onSelect: (selection: Selection) => void;
@@ -30,12 +40,18 @@ export function ReadingList({
   passage,
   view,
   initialSentenceIndex,
+  onShowAll,
   onPositionChange,
   selection,
   onSelect,
 }: Props): ReactNode {
+  const { t } = useTranslation("passage");
   const isWide = useScaledWidth() >= SIDE_BY_SIDE_MIN_WIDTH;
-  const rows = useMemo(() => buildReadingRows(passage, view, isWide), [passage, view, isWide]);
+  const skippedCount = countSkippedSentences(passage.sentences, view, initialSentenceIndex);
+  const rows = useMemo(
+    () => buildReadingRows(passage, view, isWide).slice(skippedCount),
+    [passage, view, isWide, skippedCount],
+  );
   const untranslatedText = getUntranslatedText(passage);
 
   const listRef = useRef<FlatList<ReadingRow>>(null);
@@ -81,7 +97,20 @@ export function ReadingList({
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportPosition}
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        ListHeaderComponent={<PassageHeader passage={passage} />}
+        ListHeaderComponent={
+          <>
+            <PassageHeader passage={passage} />
+            {skippedCount > 0 && (
+              <Button
+                variant="secondary"
+                icon="collapse"
+                label={t("showPrevious", { count: skippedCount })}
+                onPress={onShowAll}
+                style={styles.showAll}
+              />
+            )}
+          </>
+        }
         renderItem={({ item: row, index }) => {
           const Row = row.kind === "sentence" ? SentenceCard : ParagraphRow;
           const isInitial = index === initialRowIndex;
@@ -115,5 +144,6 @@ export function ReadingList({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  showAll: { marginBottom: SPACING.md },
   content: { paddingHorizontal: SPACING.lg },
 });

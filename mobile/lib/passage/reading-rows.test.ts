@@ -1,6 +1,11 @@
 import { expect, test } from "vitest";
 import { createSentence } from "../../../test/fixtures/sentences";
-import { buildReadingRows, findRowIndex, type ReadingRow } from "./reading-rows";
+import {
+  buildReadingRows,
+  countSkippedSentences,
+  findRowIndex,
+  type ReadingRow,
+} from "./reading-rows";
 
 const SENTENCES = [0, 1, 2].map((index) => createSentence("a".repeat(250), [], { index }));
 const PASSAGE = {
@@ -43,3 +48,18 @@ test("a sentence that starts a line of the source starts a paragraph", () => {
   const rows = buildReadingRows({ sentences, sourceText: "Veni. Vidi.\nVici." }, "whole", true);
   expect(summarizeRows(rows)).toEqual(["parallel 0,1", "parallel 2"]);
 });
+
+test.each([
+  ["sentences", 3, 0],
+  ["sentences", 15, 15],
+  ["sentences", 20, 0],
+  ["whole", 15, 0],
+] as const)(
+  "the %s view of 20 sentences opened at index %i skips %i",
+  (view, initialIndex, expected) => {
+    const sentences = Array.from({ length: 20 }, (_, index) =>
+      createSentence("Veni.", [], { index }),
+    );
+    expect(countSkippedSentences(sentences, view, initialIndex)).toBe(expected);
+  },
+);

@@ -50,3 +50,18 @@ export function findRowIndex(rows: ReadingRow[], sentenceIndex: number): number 
   );
   return Math.max(rowIndex, 0);
 }
+
+const MAX_PRECEDING_SENTENCES = 6;
+
+/**
+ * A list must mount every row above the one that it opens at. Far into a passage that is slow, so
+ * the sentence view starts at that sentence instead.
+ */
+export function countSkippedSentences(
+  sentences: Sentence[],
+  view: ReadingView,
+  initialIndex: number,
+): number {
+  const isFar = initialIndex > MAX_PRECEDING_SENTENCES && initialIndex < sentences.length;
+  return view === "sentences" && isFar ? initialIndex : 0;
+}

@@ -2,9 +2,7 @@ import type { Passage, Sentence, VocabularyEntry } from "@chiosa/contract";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/lib/components/button";
 import { useToast } from "@/lib/contexts/toast-context";
-import { useLemmaPassages } from "@/lib/library/use-lemma-passages";
 import { ActionLink, ActionLinkRow } from "@/lib/passage/actions/action-link";
 import { usePracticeLinks } from "@/lib/passage/actions/use-practice-links";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
@@ -58,26 +56,5 @@ export function WordActions({ passage, sentence, word, entry, isHint }: Props): 
         </>
       )}
     </ActionLinkRow>
-  );
-}
-
-export function LemmaPassagesLink({
-  passage,
-  lemma,
-}: {
-  passage: Passage;
-  lemma: string;
-}): ReactNode {
-  const { t } = useTranslation("word");
-  const { language } = passage;
-  const count = useLemmaPassages(language, lemma).filter(({ id }) => id !== passage.id).length;
-  if (count === 0) return null;
-  return (
-    <Button
-      variant="secondary"
-      icon="library"
-      label={t("actions.otherPassages", { count })}
-      onPress={() => router.push({ pathname: "/lexicon/lemma", params: { language, lemma } })}
-    />
   );
 }

@@ -1,10 +1,11 @@
 import type { Passage, Sentence } from "@chiosa/contract";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
 import { Divider } from "@/lib/components/card";
 import { findVocabularyEntry, type AnalyzedWord } from "./analyzed-word";
+import { LemmaPassagesLink } from "./lemma-passages-link";
 import type { Selection } from "./selection";
-import { LemmaPassagesLink, WordActions } from "./word-actions";
+import { WordActions } from "./word-actions";
 import { WordCheck } from "./word-check";
 import { WordMorphology } from "./word-morphology";
 import { WordSummary } from "./word-summary";
@@ -22,6 +23,8 @@ export function WordDetails({ passage, sentence, word, isHint, onSelect }: Props
   const { language } = passage;
   const entry = findVocabularyEntry(passage, word.token);
   const check = <WordCheck key={word.token.id} passage={passage} sentence={sentence} word={word} />;
+  // The link searches the whole library, which must not delay the rest of the sheet.
+  const linkedLemma = useDeferredValue<string | null>(word.token.lemma, null);
   const isDoubtful = word.status === "contradicted";
   return (
     <>
@@ -47,7 +50,9 @@ export function WordDetails({ passage, sentence, word, isHint, onSelect }: Props
       <Divider />
       <WordMorphology language={language} word={word} entry={entry} />
       {!isDoubtful && check}
-      {!isHint && <LemmaPassagesLink passage={passage} lemma={word.token.lemma} />}
+      {!isHint && linkedLemma !== null && (
+        <LemmaPassagesLink passage={passage} lemma={linkedLemma} />
+      )}
     </>
   );
 }
