@@ -18,7 +18,9 @@ export function parseTag(tag: string): Features {
 }
 
 export function formatTag(features: Features): string {
-  return FEATURE_NAMES.flatMap((name) => features[name] ?? []).join(" ");
+  return FEATURE_NAMES.map((name) => features[name])
+    .filter(Boolean)
+    .join(" ");
 }
 
 /** Copies the features out of a larger record, such as a token or a reading. */

@@ -1,6 +1,7 @@
 import type { CheckRule, Features, FeatureValue, Language, Verdict } from "../codes";
 import type { LogicalFunction } from "../syntax-terms";
 import type { Lexeme, Reading, WordClaim } from "../types";
+import type { IndexedClaim } from "./tree";
 
 export type Case = FeatureValue<"case">;
 export type Mood = FeatureValue<"mood">;
@@ -37,6 +38,15 @@ export type Constraint = {
   isSatisfied: (token: Reading, other: Reading) => boolean;
 };
 
+/** A constraint that the claims break. `other` is `token` again when only one word is involved. */
+export type Violation = {
+  rule: CheckRule;
+  token: IndexedClaim;
+  other: IndexedClaim;
+  /** A usual reading of `token`, under the same lemma, would satisfy the constraint. */
+  isRepairable: boolean;
+};
+
 /** Lists the constraints that arise from `claim`, which is `claims[index]`. */
 export type SyntaxRule = (claim: WordClaim, index: number, claims: WordClaim[]) => Constraint[];
 
@@ -64,4 +74,6 @@ export type LanguageEngine = {
   allowsNumberMismatch: (subject: Reading, verb: Features) => boolean;
   /** Rules beyond the shared ones: agreement, subject and verb, government, function and case. */
   syntaxRules: readonly SyntaxRule[];
+  /** True when a construction of the language explains the violation, so that none objects. */
+  allowsViolation?: (violation: Violation, claims: WordClaim[]) => boolean;
 };

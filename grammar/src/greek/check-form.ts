@@ -10,6 +10,7 @@ import {
   isListedLemma,
   matchGuessedEntries,
 } from "./claimed-entries";
+import { isSuppletiveForm, listFeaturesByUse } from "./conventions";
 import { listSpellings, type Spelling } from "./elision";
 import { type Entry, type Match, matchEntries, PRECISION } from "./entry";
 import { canEndingCarryClaim } from "./possible-endings";
@@ -20,22 +21,28 @@ import {
   searchLexicon,
   sortMatches,
 } from "./readings";
-import { getLetters } from "./spelling";
 import { createWordKey } from "./word-key";
 
-/** A deponent's aorist in -θην may be called middle or passive. */
+/** A deponent's aorist in -θην may be called middle, and ἐχάρην or ἐρρύην active. */
 function fitsVoice(claim: WordClaim, { features, entry }: Match): boolean {
   const [claimed, actual] = [claim.voice, features.voice];
   if (claimed === undefined || actual === undefined || claimed === actual) return true;
-  if (claimed === "act" || actual === "act") return false;
+  if (claimed === "act")
+    return features.tense === "aor" && actual === "pass" && entry.traits.includes("active");
+  if (actual === "act") return false;
   if (claimed === "mp" || claimed === "dep" || actual === "mp") return true;
   return actual === "pass" && [claim.lemma, entry.lexeme.lemma].some((lemma) => /μαι$/.test(lemma));
 }
 
-/** A participle may serve as a noun (ὁ ἄρχων), and an oblique case as an adverb (πολύ, ἰδίᾳ). */
+/**
+ * A participle may serve as a noun (ὁ ἄρχων), an oblique case as an adverb (πολύ, ἰδίᾳ), an
+ * accusative as a preposition (χάριν) and an imperative as an interjection (ἄγε).
+ */
 function fitsPartOfSpeech({ pos }: WordClaim, { features, entry }: Match): boolean {
   if (arePartsInterchangeable(pos, entry.lexeme.pos)) return true;
+  if (features.mood === "imp") return pos === "interj" || pos === "particle";
   if (features.case === undefined) return false;
+  if (pos === "prep") return features.case === "acc";
   return pos === "adv" ? features.case !== "nom" : pos === "noun" || pos === "adj";
 }
 
@@ -54,10 +61,15 @@ function fitsClaim(claim: WordClaim, match: Match): boolean {
   );
 }
 
+const COMBINING_MARK = /[\u0300-\u036f]/;
+
 /** The offset of the last `letterCount` letters, whether or not their marks are precomposed. */
 function findEndingStart(surface: string, letterCount: number): number | undefined {
-  const offsets = [...surface.matchAll(/\p{L}/gu)].map(({ index }) => index);
-  return letterCount > 0 && letterCount < offsets.length ? offsets.at(-letterCount) : undefined;
+  let start = surface.length;
+  for (let remaining = letterCount; remaining > 0 && start > 0; start -= 1) {
+    if (!COMBINING_MARK.test(surface.charAt(start - 1))) remaining -= 1;
+  }
+  return letterCount > 0 && start > 0 ? start : undefined;
 }
 
 function describeMatch(surface: string, match: Match): Partial<FormCheck> {
@@ -67,40 +79,42 @@ function describeMatch(surface: string, match: Match): Partial<FormCheck> {
   return endingStart === undefined ? {} : { endingStart };
 }
 
-/** True when the word could be a form of `entry` that its Attic tables lack: χώρης, ἔλειψα. */
+const ROOT_CONSONANT_COUNT = 2;
+
+/**
+ * True when the word could be a form of `entry` that its Attic tables lack. Dialects and augments
+ * change the vowels (αἰετός, ἠφίει), so only the first consonants are compared.
+ */
 function sharesRoot(entry: Entry, spellings: Spelling[]): boolean {
+  const getConsonants = (letters: string): string => letters.replace(/[αεηιουω]/g, "");
   return entry.stems.some(({ letters }) => {
-    const root = letters.slice(0, Math.max(letters.length - 2, 2));
-    return spellings.some((spelling) => spelling.letters.startsWith(root));
+    const root = getConsonants(letters).slice(0, ROOT_CONSONANT_COUNT);
+    return spellings.some((spelling) => getConsonants(spelling.letters).startsWith(root));
   });
 }
 
-const MIN_SHARED_LETTERS = 4;
-
-/** True when an unlisted lemma differs only in its end from that of a fitting reading: πλησίος. */
-function isByform(claim: WordClaim): boolean {
-  const letters = getLetters(createWordKey(claim.lemma));
-  const root = letters.slice(0, Math.max(Math.ceil(letters.length / 2), MIN_SHARED_LETTERS));
-  return (
-    !isListedLemma(claim) &&
-    searchLexicon(claim.surface).some(
-      (match) =>
-        fitsClaim(claim, match) &&
-        getLetters(createWordKey(match.entry.lexeme.lemma)).startsWith(root),
-    )
-  );
+/** True when the claim fits no cell, but would by the convention of another grammar or dictionary. */
+function followsOtherConvention(claim: WordClaim, matches: Match[]): boolean {
+  const fitsByUse = (match: Match): boolean =>
+    listFeaturesByUse(match).some((features) => fitsClaim(claim, { ...match, features }));
+  // A lemma that the lexicon lacks may be another headword for a listed word: πλησίος, εἴδω.
+  const fitsUnderOtherLemma = (match: Match): boolean =>
+    fitsClaim(claim, match) && (!isListedLemma(claim) || isSuppletiveForm(claim, match));
+  return matches.some(fitsByUse) || searchLexicon(claim.surface).some(fitsUnderOtherLemma);
 }
 
 /** The verdict on a word that is none of the forms known or guessed for its claimed lemma. */
 function judgeUnmatchedClaim(
   claim: WordClaim,
-  listedEntry: Entry | undefined,
+  listedEntries: Entry[],
   spellings: Spelling[],
 ): Pick<FormCheck, "verdict" | "rule"> {
   // Foreign names and the names of letters do not decline.
   const isLemma = createWordKey(claim.surface) === createWordKey(claim.lemma);
-  if ((isLemma && claim.pos !== "verb") || isByform(claim)) return { verdict: "unchecked" };
-  if (isListedForm(claim.surface) || (listedEntry && !sharesRoot(listedEntry, spellings))) {
+  if (isLemma && claim.pos !== "verb") return { verdict: "unchecked" };
+  const isUnrelated =
+    listedEntries.length > 0 && !listedEntries.some((entry) => sharesRoot(entry, spellings));
+  if (isListedForm(claim.surface) || isUnrelated) {
     return { verdict: "contradicted", rule: "lemma" };
   }
   return canEndingCarryClaim(claim, spellings)
@@ -148,6 +162,12 @@ export function checkForm(claim: WordClaim): FormCheck {
     return { verdict: "confirmed", lemmaReadings, lexeme, ...describeMatch(claim.surface, match) };
   }
   const lexeme = (listedEntry ?? modelEntry)?.lexeme ?? createClaimedLexeme(claim);
-  if (matches.length > 0) return { verdict: "contradicted", rule: "form", lemmaReadings, lexeme };
-  return { ...judgeUnmatchedClaim(claim, listedEntry, spellings), lemmaReadings, lexeme };
+  if (followsOtherConvention(claim, matches))
+    return { verdict: "unchecked", lemmaReadings, lexeme };
+  // A guess that does not even give the word's accent is no evidence against the claim.
+  const hasOtherReading = matches.some(
+    ({ entry, precision }) => entries.includes(entry) || precision === PRECISION.exact,
+  );
+  if (hasOtherReading) return { verdict: "contradicted", rule: "form", lemmaReadings, lexeme };
+  return { ...judgeUnmatchedClaim(claim, listedEntries, spellings), lemmaReadings, lexeme };
 }

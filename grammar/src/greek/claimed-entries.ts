@@ -4,7 +4,7 @@ import type { PartOfSpeech } from "../codes";
 import { createLookupKey } from "../text/lookup-key";
 import type { Inflection, Lexeme, WordClaim } from "../types";
 import { addAccentMark, countSyllables, getAccentPosition, removeAccent } from "./accent";
-import type { Spelling } from "./elision";
+import { listSpellings, type Spelling } from "./elision";
 import { createEntry, type Entry, type Match, matchEntries, PRECISION } from "./entry";
 import { findCompoundsByLemma } from "./lexicon/compounds";
 import { createAdverbEntry, findEntriesByLemma } from "./lexicon/lexicon";
@@ -86,9 +86,25 @@ export function createClaimedLexeme({ lemma, pos, paradigm }: WordClaim): Lexeme
   return { lemma, pos, paradigm: paradigm || lemma, paradigmSource: "model" };
 }
 
+/** The compound of a listed verb that has the aorist of `inflection`. */
+function findCitedCompound(lemma: string, { stems }: Inflection): Entry | undefined {
+  const [aorist] = stems.aorist?.split("/") ?? [];
+  if (aorist === undefined) return undefined;
+  return matchEntries(findHeadwordEntries(lemma), listSpellings(aorist)).find(
+    ({ features }) => features.tense === "aor",
+  )?.entry;
+}
+
+/** A simple verb tells what a paradigm hides: the imperfect εἰσεώρων, the infinitive εἰσιδεῖν. */
 export function createModelEntry(claim: WordClaim): Entry | undefined {
   const inflection = parseModelParadigm(claim);
-  return inflection && createEntry({ ...createClaimedLexeme(claim), inflection }, inflection);
+  if (inflection === undefined) return undefined;
+  const compound = findCitedCompound(claim.lemma, inflection);
+  const lexeme = {
+    ...createClaimedLexeme(claim),
+    inflection: compound?.lexeme.inflection ?? inflection,
+  };
+  return compound ? { ...compound, lexeme } : createEntry(lexeme, inflection);
 }
 
 /** The adjectives that an adverb may be cited by or formed from: σοφῶς from σοφός or σοφής. */
@@ -104,6 +120,14 @@ function listAdjectiveLemmas(adverb: string): string[] {
 
 /** Dictionaries cite κατάπλους and δύσνους as κατάπλοος and δύσνοος. */
 const UNCONTRACTED_ENDING = /(?<=πλ|ν|ρρ)οοσ$/;
+
+/** A guess takes its gender from the claim, so the noun too may be at fault in a disagreement. */
+function addOtherGender(match: Match): Match[] {
+  const { gender } = match.features;
+  if (gender !== "m" && gender !== "f") return [match];
+  const features = { ...match.features, gender: gender === "m" ? "f" : "m" } as const;
+  return [match, { ...match, features, isRare: true }];
+}
 
 /** The matches of `spellings` under every regular inflection that the claimed lemma may have. */
 export function matchGuessedEntries(claim: WordClaim, spellings: Spelling[]): Match[] {
@@ -131,7 +155,9 @@ export function matchGuessedEntries(claim: WordClaim, spellings: Spelling[]): Ma
   if (!arePartsInterchangeable(claim.pos, "noun")) return [];
 
   const matchAsNoun = (): Match[] =>
-    matchEntries(createEntries(guessNounInflections(lemma, claim.gender)), spellings);
+    matchEntries(createEntries(guessNounInflections(lemma, claim.gender)), spellings).flatMap(
+      addOtherGender,
+    );
   const matchAsAdjective = (): Match[] =>
     matchEntries(createEntries(guessAdjectiveInflections(lemma)), spellings);
   const [matchFirst, matchSecond] =

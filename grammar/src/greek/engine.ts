@@ -3,6 +3,7 @@ import type { LanguageEngine } from "../check/language-engine";
 import type { Lexeme, WordClaim } from "../types";
 import { checkForm } from "./check-form";
 import { findKnownEntries } from "./claimed-entries";
+import { allowsViolation } from "./constructions";
 import { splitCrasis } from "./crasis";
 import { convertToReadings, isListedForm, searchLexicon } from "./readings";
 import {
@@ -31,4 +32,5 @@ export const greekEngine: LanguageEngine = {
   functionCases: FUNCTION_CASES,
   allowsNumberMismatch,
   syntaxRules: SYNTAX_RULES,
+  allowsViolation,
 };

@@ -24,6 +24,9 @@ export type Entry = {
   stems: IndexedSeries[];
 };
 
+/** The series of many entries, by the letters of their stems. */
+export type StemIndex = Map<string, { entry: Entry; stem: IndexedSeries }[]>;
+
 /** Recognition and typing get diacritics wrong, so a form may match by its letters alone. */
 export const PRECISION = { letters: 0, accentPosition: 1, exact: 2 } as const;
 
@@ -88,24 +91,43 @@ function measurePrecision(formKey: string, key: string, isEnclitic: boolean): nu
   return isAccentedAlike ? PRECISION.accentPosition : PRECISION.letters;
 }
 
+/** `spelling` must start with the letters of `stem`. */
+function matchStem(entry: Entry, stem: IndexedSeries, spelling: Spelling): Match[] {
+  const { series } = stem;
+  const matches: Match[] = [];
+  for (const ending of findEndings(stem, spelling.letters)) {
+    const features = getCellFeatures(series, ending);
+    if (isCellReplaced(series, features) || !isNumberInUse(entry.traits, features)) continue;
+    const formKey = foldSpelling(buildForm(series, ending));
+    matches.push({
+      entry,
+      features,
+      spelling,
+      endingLength: getLetters(ending.text).length,
+      isRare: series.isRare || ending.isRare,
+      precision: measurePrecision(formKey, spelling.key, entry.traits.includes("enclitic")),
+    });
+  }
+  return matches;
+}
+
 /** Every cell of `entry` that has the letters of `spelling`. */
 export function matchEntry(entry: Entry, spelling: Spelling): Match[] {
+  return entry.stems
+    .filter(({ letters }) => spelling.letters.startsWith(letters))
+    .flatMap((stem) => matchStem(entry, stem, spelling));
+}
+
+export function addToStemIndex(index: StemIndex, entry: Entry): void {
+  for (const stem of entry.stems) appendToIndex(index, stem.letters, { entry, stem });
+}
+
+/** Every cell in `index` that has the letters of `spelling`. */
+export function matchStemIndex(index: StemIndex, spelling: Spelling): Match[] {
   const matches: Match[] = [];
-  for (const stem of entry.stems) {
-    if (!spelling.letters.startsWith(stem.letters)) continue;
-    const { series } = stem;
-    for (const ending of findEndings(stem, spelling.letters)) {
-      const features = getCellFeatures(series, ending);
-      if (isCellReplaced(series, features) || !isNumberInUse(entry.traits, features)) continue;
-      const formKey = foldSpelling(buildForm(series, ending));
-      matches.push({
-        entry,
-        features,
-        spelling,
-        endingLength: getLetters(ending.text).length,
-        isRare: series.isRare || ending.isRare,
-        precision: measurePrecision(formKey, spelling.key, entry.traits.includes("enclitic")),
-      });
+  for (let length = 0; length <= spelling.letters.length; length += 1) {
+    for (const { entry, stem } of index.get(spelling.letters.slice(0, length)) ?? []) {
+      matches.push(...matchStem(entry, stem, spelling));
     }
   }
   return matches;

@@ -27,7 +27,7 @@ type PresentRule = { rule: PartRule; base?: RegExp };
 
 /** Keyed by `Inflection.pattern`. The first that matches a present applies. */
 export const PRESENT_RULES: Record<string, PresentRule> = {
-  verb_eta: { rule: [/(αω|αομαι)$/, presents.CONTRACT_ETA], base: /^(ζ|χρ|διψ|πειν)α[ωο]/ },
+  verb_eta: { rule: [/(αω|αομαι)$/, presents.CONTRACT_ETA], base: /^(ζ|χρ|διψ|πειν|ψ|κν|σμ)α[ωο]/ },
   verb_alpha: { rule: [/(αω|αομαι)$/, presents.CONTRACT_ALPHA] },
   verb_monosyllabic: {
     rule: [/(εω|εομαι)$/, presents.MONOSYLLABIC_EPSILON],
@@ -63,9 +63,12 @@ export const SIGMATIC_FUTURE = deriveFuture(presents.THEMATIC);
 const SIGMATIC_FUTURE_RULE: PartRule = [/(ω|ομαι)$/, SIGMATIC_FUTURE];
 const CONTRACT_FUTURE_RULE: PartRule = [/(ω|ουμαι)$/, deriveFuture(presents.CONTRACT_EPSILON)];
 const ALPHA_FUTURE_RULE: PartRule = [/(ω|ωμαι)$/, deriveFuture(presents.CONTRACT_ALPHA)];
+const MONOSYLLABIC_FUTURE_RULE: PartRule = [/(εω)$/, deriveFuture(presents.MONOSYLLABIC_EPSILON)];
 
 /** ἐλῶ, βιβῶ and σκεδῶ contract like τιμάω; every other future in -ῶ like φιλέω. */
 export function selectFutureRule(future: string, present: string): PartRule {
+  // The future of χέω is its present.
+  if (future === present) return MONOSYLLABIC_FUTURE_RULE;
   if (!future.includes(CIRCUMFLEX)) return SIGMATIC_FUTURE_RULE;
   const hasAlphaStem = /(αυν|αζ|αννυ)(ω|ομαι|μι|μαι)$/.test(getLetters(present));
   return hasAlphaStem ? ALPHA_FUTURE_RULE : CONTRACT_FUTURE_RULE;
@@ -77,7 +80,7 @@ export const AORIST_RULES: PartRule[] = [
   [/(ηκα|ειμην)$/, aorists.HEKA],
   [/(α|αμην)$/, aorists.WEAK_AORIST],
   [/^εσχ(ον)$/, aorists.ESCHON],
-  [/εσχ(ον|ομην)$/, aorists.COMPOUND_ESCHON],
+  [/εσ[χπ](ον|ομην)$/, aorists.COMPOUND_ESCHON],
   [/^(?:ειπ|ηλθ|ηυρ|ευρ|ειδ|ελαβ)(ον)$/, aorists.OXYTONE_IMPERATIVE_AORIST],
   [/(ον|ομην)$/, aorists.STRONG_AORIST],
   [/ε(?:β|στ|φθ|τλ|πτ)(ην)$/, aorists.ROOT_ETA_AORIST],
@@ -101,10 +104,12 @@ export const PERFECT_RULES: PartRule[] = [
 /** The first person hides a nasal of the stem (πέπεμμαι, πέπεμπται), which the present shows. */
 export function listPerfectMiddleRules(present: string): PartRule[] {
   const stem = getLetters(present).replace(/(ω|ομαι)$/, "");
+  const labial = /μ(π|πτ|φ)$/.test(stem) ? perfects.NASAL_LABIAL_PERFECT : perfects.LABIAL_PERFECT;
+  const hasNasalStem = /(αι|[^α]υ)ν$/.test(stem);
   return [
-    [/(μμαι)$/, /μ(π|πτ|φ)$/.test(stem) ? perfects.NASAL_LABIAL_PERFECT : perfects.LABIAL_PERFECT],
+    [/(μμαι)$/, hasNasalStem ? perfects.ASSIMILATED_NASAL_PERFECT : labial],
     [/(γμαι)$/, /γ[γχ]$/.test(stem) ? perfects.NASAL_VELAR_PERFECT : perfects.VELAR_PERFECT],
-    [/(σμαι)$/, /(αι|[^α]υ)ν$/.test(stem) ? perfects.NASAL_PERFECT : perfects.DENTAL_PERFECT],
+    [/(σμαι)$/, hasNasalStem ? perfects.NASAL_PERFECT : perfects.DENTAL_PERFECT],
     [/[λρ](μαι)$/, perfects.LIQUID_PERFECT],
     [/(μαι)$/, perfects.VOWEL_PERFECT],
   ];

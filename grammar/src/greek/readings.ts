@@ -2,10 +2,10 @@ import { memoizeBounded } from "../bounded-cache";
 import type { FormReading } from "../check/language-engine";
 import { formatTag } from "../tags";
 import { hasAccent } from "./accent";
-import { listSpellings, type Spelling } from "./elision";
-import { type Entry, keepMostPrecise, type Match, matchEntry, PRECISION } from "./entry";
-import { findCompoundsByForm } from "./lexicon/compounds";
-import { findEntriesByStem, getEntryRank } from "./lexicon/lexicon";
+import { listSpellings } from "./elision";
+import { keepMostPrecise, type Match, PRECISION } from "./entry";
+import { matchListedCompounds, matchUnlistedCompounds } from "./lexicon/compounds";
+import { getEntryRank, matchListedEntries } from "./lexicon/lexicon";
 import { isCapitalized } from "./spelling";
 
 /** No Greek word is longer, and a search takes more than linear time. */
@@ -55,23 +55,17 @@ function isExact({ precision }: Match): boolean {
   return precision === PRECISION.exact;
 }
 
-function matchSurface(surface: string, findEntries: (spelling: Spelling) => Entry[]): Match[] {
-  return listSpellings(surface).flatMap((spelling) =>
-    findEntries(spelling).flatMap((entry) => matchEntry(entry, spelling)),
-  );
-}
-
 /** The cells of the lexicon that a surface matches best, likeliest first. */
 export const searchLexicon = memoizeBounded((surface): Match[] => {
   if (surface.length > MAX_WORD_LENGTH) return [];
-  const listed = matchSurface(surface, (spelling) => [
-    ...findEntriesByStem(spelling.letters),
-    ...findCompoundsByForm(spelling, true),
-  ]).filter((match) => isExact(match) || !match.isRare);
+  const spellings = listSpellings(surface);
+  const listed = spellings
+    .flatMap((spelling) => [...matchListedEntries(spelling), ...matchListedCompounds(spelling)])
+    .filter((match) => isExact(match) || !match.isRare);
   // Prefixes combine freely, so an unlisted compound is only a last resort.
   const unlisted = listed.some(isExact)
     ? []
-    : matchSurface(surface, (spelling) => findCompoundsByForm(spelling, false)).filter(isExact);
+    : spellings.flatMap(matchUnlistedCompounds).filter(isExact);
   const matches = keepMostPrecise([...listed, ...unlisted]);
   const sameCase = matches.filter(
     ({ entry }) => entry.traits.includes("proper") === isCapitalized(surface),

@@ -5,14 +5,11 @@ import { findHead } from "../check/tree";
 import type { Features } from "../codes";
 import type { Reading, WordClaim } from "../types";
 import { findKnownEntries } from "./claimed-entries";
-import { createWordKey } from "./word-key";
 
 const GOVERNED_CASES: Case[] = ["gen", "dat", "acc"];
 
 const CONJUNCTIONS_WITH_AN = ["ἐάν", "ἤν", "ἄν", "ἐάνπερ", "ὅταν", "ὁπόταν", "ἐπειδάν", "ἐπάν"];
 const CONJUNCTIONS_WITHOUT_SUBJUNCTIVE = ["ὅτε", "ὁπότε", "ἐπεί", "ἐπειδή", "διότι", "εἴπερ"];
-
-const HOUSE_OWNERS = ["ᾍδης", "διδάσκαλος"].map(createWordKey);
 
 const COLLECTIVES = [
   ...["πλῆθος", "ὄχλος", "δῆμος", "λαός", "πόλις", "βουλή", "μέρος"],
@@ -20,15 +17,10 @@ const COLLECTIVES = [
 ];
 
 /** Reads the cases off the preposition's paradigm: "διά + gen. o acc.". */
-export function getGovernedCases(preposition: WordClaim, object: WordClaim): Case[] | undefined {
+export function getGovernedCases(preposition: WordClaim): Case[] | undefined {
   const [entry] = findKnownEntries(preposition);
   if (entry?.lexeme.pos !== "prep") return undefined;
-  const cases = GOVERNED_CASES.filter((name) => entry.lexeme.paradigm.includes(name));
-  // "House" is understood in εἰς Ἅιδου and ἐν διδασκάλου.
-  const omitsHouse =
-    ["εἰς", "ἐν"].includes(entry.lexeme.lemma) &&
-    HOUSE_OWNERS.includes(createWordKey(object.lemma));
-  return omitsHouse ? [...cases, "gen"] : cases;
+  return GOVERNED_CASES.filter((name) => entry.lexeme.paradigm.includes(name));
 }
 
 export function getGovernedMoods({ lemma }: WordClaim): Mood[] | undefined {

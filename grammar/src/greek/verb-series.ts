@@ -26,6 +26,7 @@ type Verb = Inflection & {
   split: PrefixSplit;
   presents: PrincipalPart[];
   futures: PrincipalPart[];
+  passives: PrincipalPart[];
 };
 
 const IMPERFECT_ENDING = /(ουμην|[αεουω]μην|ουν|[οωηυ]ν)$/;
@@ -73,10 +74,10 @@ function replaceStem(part: PrincipalPart, stems: string[]): PrincipalPart[] {
 }
 
 function buildPresentSystem({ stems, traits, split, presents }: Verb): FormSeries[] {
-  const hasMiddle =
-    traits.includes("middle") ||
-    traits.includes("passive") ||
+  const citesPassive =
+    !traits.includes("active") &&
     [stems.perfectMiddle, stems.passive].flatMap(parseVariants).some(({ isRare }) => !isRare);
+  const hasMiddle = citesPassive || traits.includes("middle") || traits.includes("passive");
   return presents.flatMap((present, index) => {
     const imperfects =
       stems.imperfect !== undefined && index === 0
@@ -101,11 +102,23 @@ function unaugmentPart(part: PrincipalPart, { presents, futures }: Verb): Princi
   return stem === undefined ? [] : [{ ...part, stem }];
 }
 
+/** True for a cited future that is built on the stem of the aorist in -θην: ἡσθήσομαι. */
+function isPassiveFuture(future: PrincipalPart, verb: Verb): boolean {
+  return (
+    future.stem.endsWith("θησ") &&
+    verb.passives
+      .flatMap((part) => unaugmentPart(part, verb))
+      .some(({ stem }) => future.stem === `${stem}ησ`)
+  );
+}
+
 function buildFutureAndAorist(verb: Verb): FormSeries[] {
   const hasMiddle = verb.traits.includes("middle");
   const aorists = parsePrincipalPart(verb.stems.aorist, verb.split, () => AORIST_RULES);
   return [
-    ...verb.futures.flatMap((part) => conjugatePart(part, "fut", { isPast: false, hasMiddle })),
+    ...verb.futures
+      .filter((part) => !isPassiveFuture(part, verb))
+      .flatMap((part) => conjugatePart(part, "fut", { isPast: false, hasMiddle })),
     ...aorists.flatMap((part) => conjugatePart(part, "aor", { isPast: true, hasMiddle })),
     ...aorists
       .flatMap((part) => unaugmentPart(part, verb))
@@ -168,8 +181,8 @@ function declineVerbalAdjectives(stem: string, isRare: boolean): FormSeries[] {
 function buildPassiveSystem(verb: Verb): FormSeries[] {
   const aorist = { tense: "aor", voice: "pass" } as const;
   const future = { tense: "fut", voice: "pass" } as const;
-  const isDeponent = verb.presents[0]?.isMiddle ?? false;
-  const passives = parsePrincipalPart(verb.stems.passive, verb.split, () => PASSIVE_RULES);
+  const { presents, futures, passives } = verb;
+  const isDeponent = presents[0]?.isMiddle ?? false;
   const unaugmentedParts = passives.flatMap((part) => unaugmentPart(part, verb));
   return [
     ...passives.flatMap((part) => createSeries(part, part.conjugation.pastActive, aorist)),
@@ -179,7 +192,7 @@ function buildPassiveSystem(verb: Verb): FormSeries[] {
         { ...part, stem: `${part.stem}ησ` },
         SIGMATIC_FUTURE.middle,
         future,
-        isDeponent && !verb.traits.includes("future_passive"),
+        isDeponent && !futures.some((cited) => isPassiveFuture(cited, verb)),
       ),
     ]),
     ...buildVerbalAdjectives(verb, unaugmentedParts),
@@ -216,7 +229,8 @@ export function buildVerbSeries(inflection: Inflection): FormSeries[] {
   const futures = parsePrincipalPart(stems.future, split, (form) => [
     selectFutureRule(form, lemma),
   ]);
-  const verb = { ...inflection, split, presents, futures };
+  const passives = parsePrincipalPart(stems.passive, split, () => PASSIVE_RULES);
+  const verb = { ...inflection, split, presents, futures, passives };
   return [
     ...buildPresentSystem(verb),
     ...buildFutureAndAorist(verb),

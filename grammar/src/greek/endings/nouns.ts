@@ -112,9 +112,9 @@ export const THIRD_OS: EndingTable = {
   du: "ει οῖν",
   pl: "η/[εα] ῶν/[έων] εσι(ν) η/[εα] η",
 };
-/** τριήρης, Σωκράτης */
+/** τριήρης, Σωκράτης. Names borrow the rare forms from the first declension. */
 export const THIRD_ES: EndingTable = {
-  sg: "ης ους ει η/[ην] ες",
+  sg: "ης ους/[ου] ει/[ῃ] η/[ην] ες/[η]",
   du: "ει οιν",
   pl: "εις ων εσι(ν) εις εις",
 };

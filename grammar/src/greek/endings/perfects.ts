@@ -122,3 +122,13 @@ export const NASAL_PERFECT: Conjugation = {
   },
   pastMiddle: { ind: "σμην [νσο] ντο | νθον νθην | σμεθα νθε —" },
 };
+
+/** ὤξυμμαι */
+export const ASSIMILATED_NASAL_PERFECT: Conjugation = {
+  middle: {
+    ...NASAL_PERFECT.middle,
+    ind: "μμαι [νσαι] νται | νθον νθον | μμεθα νθε —",
+    part: "μμένος",
+  },
+  pastMiddle: { ind: "μμην [νσο] ντο | νθον νθην | μμεθα νθε —" },
+};

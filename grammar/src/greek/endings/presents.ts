@@ -97,7 +97,7 @@ export const CONTRACT_EPSILON = {
 } satisfies Conjugation;
 
 /** πλέω, δέομαι: monosyllabic stems contract only to ει */
-export const MONOSYLLABIC_EPSILON: Conjugation = {
+export const MONOSYLLABIC_EPSILON = {
   active: {
     ind: "εω εῖς εῖ | εῖτον εῖτον | εομεν εῖτε εουσι(ν)",
     subj: "εω εῃς εῃ | εητον εητον | εωμεν εητε εωσι(ν)",
@@ -116,7 +116,7 @@ export const MONOSYLLABIC_EPSILON: Conjugation = {
     part: "εόμενος",
   },
   pastMiddle: { ind: "εομην εου εῖτο | εῖσθον είσθην | εομεθα εῖσθε εοντο" },
-};
+} satisfies Conjugation;
 
 /** δηλόω */
 export const CONTRACT_OMICRON: Conjugation = {

@@ -2,17 +2,32 @@ import { memoizeBounded } from "../../bounded-cache";
 import type { Lexeme } from "../../types";
 import { removeAccent } from "../accent";
 import type { Spelling } from "../elision";
-import { appendToIndex, createEntry, type Entry, matchEntry } from "../entry";
+import {
+  addToStemIndex,
+  appendToIndex,
+  createEntry,
+  type Entry,
+  type Match,
+  matchEntry,
+  matchStemIndex,
+  type StemIndex,
+} from "../entry";
 import { createCompoundVerb } from "../paradigm/compound-verb";
 import { formatVerbParadigm } from "../paradigm/verb-paradigm";
 import { attachPrefixes, listPrefixSplits, type PrefixSplit } from "../prefixes";
 import { getLetters } from "../spelling";
 import { createWordKey, foldSpelling } from "../word-key";
-import { COMPOUND_VERBS } from "./compound-verbs";
-import { findEntriesByStem, getEntryRank, listEntries } from "./lexicon";
+import { COMPOUND_VERBS, MOTION_ONLY_COMPOUNDS, UNUSED_COMPOUND_PARTS } from "./compound-verbs";
+import { getEntryRank, listEntries, matchListedEntries } from "./lexicon";
 import { getHeadword } from "./lexicon-line";
 
-const LISTED_KEYS = new Set(COMPOUND_VERBS.trim().split(/\s+/).map(createUnaccentedKey));
+const LISTED_KEYS = createKeySet(COMPOUND_VERBS);
+const MOTION_ONLY_KEYS = createKeySet(MOTION_ONLY_COMPOUNDS);
+const UNUSED_PART_KEYS = createKeySet(UNUSED_COMPOUND_PARTS);
+
+function createKeySet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/).map(createUnaccentedKey));
+}
 
 function removeKeyAccent(key: string): string {
   return foldSpelling(removeAccent(key));
@@ -38,18 +53,26 @@ for (const verb of listEntries().filter(isBaseVerb)) {
   }
 }
 
+const baseRankByCompound = new WeakMap<Entry, number>();
+
 /** An unlisted compound may lack some of its base's parts, so its paradigm counts as generated. */
 function createCompoundEntry(prefixes: string[], base: Entry): Entry[] {
   if (base.lexeme.inflection === undefined) return [];
-  const inflection = createCompoundVerb(prefixes, base.lexeme.inflection);
+  const inflection = createCompoundVerb(prefixes, base.lexeme.inflection, (part) =>
+    UNUSED_PART_KEYS.has(removeKeyAccent(part)),
+  );
   const paradigm = formatVerbParadigm(inflection);
   const lemma = getHeadword(paradigm);
-  const paradigmSource = LISTED_KEYS.has(createUnaccentedKey(lemma)) ? "lexicon" : "model";
+  const key = createUnaccentedKey(lemma);
+  if (inflection.pattern === "verb_be" && MOTION_ONLY_KEYS.has(key)) return [];
+  const paradigmSource = LISTED_KEYS.has(key) ? "lexicon" : "model";
   const lexeme: Lexeme = { lemma, pos: "verb", paradigm, paradigmSource, inflection };
-  return [createEntry(lexeme, inflection)];
+  const entry = createEntry(lexeme, inflection);
+  baseRankByCompound.set(entry, getEntryRank(base));
+  return [entry];
 }
 
-const deriveCompounds = memoizeBounded((unaccentedKey): Entry[] => {
+function deriveCompounds(unaccentedKey: string): Entry[] {
   for (const { prefixes, base } of listKeySplits(unaccentedKey)) {
     const verbs = BASE_VERBS_BY_LEMMA.get(foldSpelling(base)) ?? [];
     // With no prefixes, the lemma has an entry of its own.
@@ -57,27 +80,47 @@ const deriveCompounds = memoizeBounded((unaccentedKey): Entry[] => {
     if (verbs.length > 0) return verbs.flatMap((verb) => createCompoundEntry(prefixes, verb));
   }
   return [];
-});
+}
+
+const LISTED_COMPOUNDS = new Map([...LISTED_KEYS].map((key) => [key, deriveCompounds(key)]));
+const findUnlistedCompounds = memoizeBounded(deriveCompounds);
 
 /** The entries of a lemma that is a verb of the lexicon with prefixes. πάρειμι has two. */
 export function findCompoundsByLemma(lemmaKey: string): Entry[] {
-  return deriveCompounds(removeKeyAccent(lemmaKey));
+  const key = removeKeyAccent(lemmaKey);
+  return LISTED_COMPOUNDS.get(key) ?? findUnlistedCompounds(key);
 }
 
-/** The listed, or else the unlisted, compound verbs of which `spelling` may be a form. */
-export function findCompoundsByForm(spelling: Spelling, isListed: boolean): Entry[] {
+const LISTED_COMPOUNDS_BY_STEM: StemIndex = new Map();
+for (const [key, entries] of LISTED_COMPOUNDS) {
+  // An entry that a lemma reaches only as an alias (ἄπειμι from ἀπέρχομαι) has a key of its own.
+  const ownEntries = entries.filter(({ lexeme }) => createUnaccentedKey(lexeme.lemma) === key);
+  for (const entry of ownEntries) addToStemIndex(LISTED_COMPOUNDS_BY_STEM, entry);
+}
+
+/** Compounds of the likelier simple verb first: παρεῖναι is πάρειμι before παρίημι. */
+export function matchListedCompounds(spelling: Spelling): Match[] {
+  const getBaseRank = ({ entry }: Match): number => baseRankByCompound.get(entry) ?? 0;
+  return matchStemIndex(LISTED_COMPOUNDS_BY_STEM, spelling).sort(
+    (first, second) => getBaseRank(first) - getBaseRank(second),
+  );
+}
+
+/** The cells that have the letters of `spelling`, of every compound that is not listed. */
+export function matchUnlistedCompounds(spelling: Spelling): Match[] {
   const lemmaKeys = listKeySplits(spelling.key)
     .slice(1)
     .flatMap(({ prefixes, base }) => {
-      const baseSpelling = { key: base, letters: getLetters(base) };
-      return findEntriesByStem(baseSpelling.letters)
-        .filter((verb) => isBaseVerb(verb) && matchEntry(verb, baseSpelling).length > 0)
+      return matchListedEntries({ key: base, letters: getLetters(base) })
+        .map(({ entry }) => entry)
+        .filter(isBaseVerb)
         .sort((first, second) => getEntryRank(first) - getEntryRank(second))
         .map(({ lexeme }) =>
           foldSpelling(attachPrefixes(prefixes, createUnaccentedKey(lexeme.lemma))),
         );
     });
   return [...new Set(lemmaKeys)]
-    .filter((key) => LISTED_KEYS.has(key) === isListed)
-    .flatMap(findCompoundsByLemma);
+    .filter((key) => !LISTED_KEYS.has(key))
+    .flatMap(findCompoundsByLemma)
+    .flatMap((entry) => matchEntry(entry, spelling));
 }

@@ -1,5 +1,14 @@
 import type { Lexeme } from "../../types";
-import { appendToIndex, createEntry, type Entry } from "../entry";
+import type { Spelling } from "../elision";
+import {
+  addToStemIndex,
+  appendToIndex,
+  createEntry,
+  type Entry,
+  type Match,
+  matchStemIndex,
+  type StemIndex,
+} from "../entry";
 import { deriveAdverb } from "../paradigm/adverb";
 import { createWordKey } from "../word-key";
 import { ADJECTIVES } from "./adjectives";
@@ -15,7 +24,7 @@ type Lexicon = {
   /** In order of likelihood: closed classes first. */
   ranks: Map<Entry, number>;
   entriesByLemma: Map<string, Entry[]>;
-  entriesByStem: Map<string, Entry[]>;
+  stemIndex: StemIndex;
 };
 
 const SECTIONS = [
@@ -48,14 +57,14 @@ function buildLexicon(): Lexicon {
   const lexicon: Lexicon = {
     ranks: new Map(),
     entriesByLemma: new Map(),
-    entriesByStem: new Map(),
+    stemIndex: new Map(),
   };
   const addEntry = (entry: Entry): void => {
     lexicon.ranks.set(entry, lexicon.ranks.size);
     for (const lemma of [entry.lexeme.lemma, ...entry.aliases]) {
       appendToIndex(lexicon.entriesByLemma, createWordKey(lemma), entry);
     }
-    for (const { letters } of entry.stems) appendToIndex(lexicon.entriesByStem, letters, entry);
+    addToStemIndex(lexicon.stemIndex, entry);
   };
   for (const section of SECTIONS) {
     for (const line of splitLines(section.text)) {
@@ -87,12 +96,6 @@ export function findEntriesByLemma(lemmaKey: string): Entry[] {
   return LEXICON.entriesByLemma.get(lemmaKey) ?? [];
 }
 
-/** The entries that have a stem with which `letters` begin. */
-export function findEntriesByStem(letters: string): Entry[] {
-  const { entriesByStem } = LEXICON;
-  const entries = new Set<Entry>();
-  for (let length = 0; length <= letters.length; length += 1) {
-    for (const entry of entriesByStem.get(letters.slice(0, length)) ?? []) entries.add(entry);
-  }
-  return [...entries];
+export function matchListedEntries(spelling: Spelling): Match[] {
+  return matchStemIndex(LEXICON.stemIndex, spelling);
 }

@@ -21,18 +21,26 @@ const GENDER_MARKERS: [Gender, string[]][] = [
 const PLURAL_MARKERS = ["οἱ", "αἱ", "τά", "τὰ", "pl."];
 const LAST_RHYME = new RegExp(`${NUCLEUS_SOURCE}[^αεηιουω]*$`);
 
+function isGenderMarker(item: string): boolean {
+  return GENDER_MARKERS.some(([, markers]) => markers.includes(item));
+}
+
+/** Dictionaries print an ending without a hyphen ("ἀκρίς, ίδος"). It has no breathing. */
+function isBareEnding(item: string): boolean {
+  return /^([αεηιουω][^\u0313\u0314]*|(μα)?τος)$/.test(item.normalize("NFD"));
+}
+
 /** Reads "λόγος, -ου, ὁ" and "θεός, -οῦ, ὁ/ἡ". Remarks in parentheses are ignored. */
 export function parseCitation(citation: string): Citation {
   const items = citation
     .normalize("NFC")
-    .replace(/\(.*?\)/g, "")
+    .replace(/\((.*?)\)/g, (_, remark: string) => (isGenderMarker(remark) ? ` ${remark}` : ""))
     .replace(/[‐‑–]/g, "-")
     .split(/[\s,;/]+/);
-  const isMarker = (item: string): boolean =>
-    GENDER_MARKERS.some(([, markers]) => markers.includes(item));
   return {
     forms: items
-      .filter((item) => !isMarker(item))
+      .filter((item) => !isGenderMarker(item))
+      .map((item, index) => (index > 0 && isBareEnding(item) ? `-${item}` : item))
       .map(decompose)
       .filter((form) => /^-?h?[α-ω\p{M}]+$/u.test(form)),
     genders: GENDER_MARKERS.filter(([, markers]) =>
@@ -42,14 +50,16 @@ export function parseCitation(citation: string): Citation {
   };
 }
 
-/** Completes an abbreviated form: σῶμα with -ατος or -ματος gives σώματος. */
+/** Completes an abbreviated form: σῶμα with -ατος, -ματος or -τος gives σώματος. */
 export function expandAbbreviation(nominative: string, form: string): string {
   if (!form.startsWith("-")) return form;
   const suffix = form.slice(1);
   let base = nominative.replace(LAST_RHYME, "");
   if (getLetters(suffix) === "οσ") base = nominative;
   else if (!/^[αεηιουω]/.test(suffix)) {
-    base = dropLetters(base.endsWith(suffix.charAt(0)) ? base : nominative, 1);
+    base = base.endsWith(suffix.charAt(0))
+      ? dropLetters(base, 1)
+      : nominative.replace(/[νξρσψ]$/, "");
   }
   return hasAccent(suffix) ? removeAccent(base) + suffix : adjustAccent(base + suffix);
 }
@@ -65,7 +75,8 @@ export function buildDativePlural(stem: string): string {
     .replace(/οντ$/, "ου")
     .replace(/αντ$/, `α${MACRON}`)
     .replace(/(κτ|ν[τθ]|[πβφκγχτδθν])$/, "");
-  return compose(`${base}-${sibilant}${hasAccent(stem) ? "ι" : "ί"}(ν)`);
+  if (!hasAccent(stem)) return compose(`${base}-${sibilant}ί(ν)`);
+  return compose(`${dropLetters(adjustAccent(`${base}${sibilant}ι`), 2)}-${sibilant}ι(ν)`);
 }
 
 /** The bare stem where Greek allows it (ῥῆτορ, γέρον, ἐλπί); else the nominative. */

@@ -7,25 +7,28 @@ import { PART_NAMES } from "./verb-paradigm";
 
 const PREFIXED_KEYS = [...PART_NAMES, "imperfect", "pluperfect", "rootPerfect", "verbalAdjective"];
 
-function attachToCell(prefixes: string[], cell: string, isRecessive: boolean): string {
-  const variants = parseVariants(cell).map(({ text, isRare }) => {
-    const compound = text.replace(/^\S+/, (form) => {
-      const word = attachPrefixes(prefixes, decompose(form));
-      return compose(isRecessive ? placeAccent(removeAccent(word), 0) : word);
+/**
+ * The inflection of `base` after the decomposed `prefixes`. `isUnusedPart` receives each decomposed
+ * principal part of the compound.
+ */
+export function createCompoundVerb(
+  prefixes: string[],
+  base: Inflection,
+  isUnusedPart: (part: string) => boolean,
+): Inflection {
+  const attachToCell = (key: string, cell: string): string => {
+    const variants = parseVariants(cell).map(({ text, isRare }) => {
+      const [form = "", ...givenStem] = text.split(" ");
+      const part = attachPrefixes(prefixes, decompose(form));
+      // Only a present's accent can move onto a prefix.
+      const accented = key === "present" ? placeAccent(removeAccent(part), 0) : part;
+      const variant = [compose(accented), ...givenStem].join(" ");
+      return isRare || isUnusedPart(part) ? `[${variant}]` : variant;
     });
-    return isRare ? `[${compound}]` : compound;
-  });
-  return variants.join("/") || cell;
-}
-
-/** The inflection of `base` after the decomposed `prefixes`. Only a present's accent can move. */
-export function createCompoundVerb(prefixes: string[], base: Inflection): Inflection {
+    return variants.join("/") || cell;
+  };
   const stems = Object.entries(base.stems).map(
-    ([key, cell]) =>
-      [
-        key,
-        PREFIXED_KEYS.includes(key) ? attachToCell(prefixes, cell, key === "present") : cell,
-      ] as const,
+    ([key, cell]) => [key, PREFIXED_KEYS.includes(key) ? attachToCell(key, cell) : cell] as const,
   );
   const split = parsePrefixSplit(base.stems);
   const compoundSplit = { ...split, prefixes: [...prefixes, ...split.prefixes] };

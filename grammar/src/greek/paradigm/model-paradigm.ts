@@ -1,35 +1,20 @@
-import { createLookupKey } from "../../text/lookup-key";
 import type { Inflection, WordClaim } from "../../types";
 import { hasAccent } from "../accent";
-import { decompose, getLetters, isCapitalized } from "../spelling";
+import { getLetters, isCapitalized } from "../spelling";
 import { createWordKey } from "../word-key";
 import { parseAdjectiveParadigm } from "./adjective-paradigm";
 import { parseCitation } from "./citation";
+import { parseModelVerb } from "./model-verb";
 import { parseNounParadigm } from "./noun-paradigm";
-import { parseVerbParadigm } from "./verb-paradigm";
 
-const GREEK_WORD = /[\p{Script=Greek}][\p{L}\p{M}]*/gu;
+/** As in ἐκ-θλίβω. */
+const INNER_HYPHEN = /(?<=[^\s,;/(.])[-‐‑](?=[^\s,;])/g;
 
 /** Endings before which an α, ι or υ is known to be short. */
-const SHORT_VOWEL_SUFFIX = /([αι]ζ(ω|ομαι)|ιασ?|συνη|[αι]δησ)$/;
-
-/** Keeps the Greek words of each part, without remarks: "ἔλυσα (raro) o ἔλυον" has two variants. */
-function cleanVerbCitation(paradigm: string): string {
-  return paradigm
-    .replace(/\(.*?\)|;.*/g, "")
-    .split(",")
-    .map((cell) => cell.match(GREEK_WORD) ?? [])
-    .map((words) => words.map((word) => createLookupKey("grc", word)).join("/"))
-    .filter((cell) => hasAccent(decompose(cell)))
-    .join(", ");
-}
+const SHORT_VOWEL_SUFFIX = /(([αι]ζ|απτ|ασσ)(ω|ομαι)|ιασ?|συνη|[αι]δησ)$/;
 
 function parseByPartOfSpeech(claim: WordClaim, paradigm: string): Inflection | undefined {
-  if (claim.pos === "verb") {
-    // An abbreviated part (-ήσω) does not show its augment, so only whole words count.
-    const inflection = parseVerbParadigm(cleanVerbCitation(paradigm.replace(/[-‐‑–][^\s,]+/g, "")));
-    return inflection.pattern === "verb_defective" ? undefined : inflection;
-  }
+  if (claim.pos === "verb") return parseModelVerb(paradigm);
   const citation = parseCitation(paradigm);
   if (claim.pos === "noun") {
     const genders =
@@ -43,7 +28,8 @@ function parseByPartOfSpeech(claim: WordClaim, paradigm: string): Inflection | u
 
 /** Undefined when the claim has no paradigm, an unreadable one, or that of another lemma. */
 export function parseModelParadigm(claim: WordClaim): Inflection | undefined {
-  const { lemma, paradigm } = claim;
+  const { lemma } = claim;
+  const paradigm = claim.paradigm?.replace(INNER_HYPHEN, "");
   if (paradigm === undefined) return undefined;
   const [headword = ""] = parseCitation(paradigm).forms;
   const lemmaLetters = getLetters(createWordKey(lemma));

@@ -1,8 +1,14 @@
 import type { Inflection } from "../../types";
 import { listNuclei, removeAccent } from "../accent";
-import { listAugmentedStems } from "../augment";
+import { listAugmentedStems, listReduplicatedStems } from "../augment";
 import { parseVariants } from "../ending-table";
-import { detachPrefixes, formatPrefixSplit, listPrefixSplits, type PrefixSplit } from "../prefixes";
+import {
+  attachPrefixes,
+  detachPrefixes,
+  formatPrefixSplit,
+  listPrefixSplits,
+  type PrefixSplit,
+} from "../prefixes";
 import { findPresentPattern } from "../principal-parts";
 import { CIRCUMFLEX, decompose, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
 
@@ -19,29 +25,46 @@ type PartName = (typeof PART_NAMES)[number];
 type Parts = Partial<Record<PartName, string>>;
 
 const GIVEN_STEM = / \(.*\)/;
+/** The repeated consonant, ε, and the stem's own consonant. */
+const REDUPLICATED_START_LENGTH = 3;
 
 function getFirstForm(cell: string | undefined): string {
   return decompose(parseVariants(cell)[0]?.text.replace(GIVEN_STEM, "") ?? "");
 }
 
-function isPerfect(letters: string, present: string, parts: Parts): boolean {
+/** True when `letters` repeat the first consonant of `present`, after any prefixes: τέθηλα. */
+function isReduplicated(letters: string, present: string): boolean {
+  return listPresentSplits(present).some(({ prefixes, base }) => {
+    const [stem = ""] = listReduplicatedStems(base);
+    const start = getLetters(attachPrefixes(prefixes, stem.slice(0, REDUPLICATED_START_LENGTH)));
+    return !startsWithVowel(stem) && letters.startsWith(start);
+  });
+}
+
+/** Tells a perfect in -α from a weak aorist. */
+function isPerfect(letters: string, parts: Parts): boolean {
+  const present = getFirstForm(parts.present);
+  if (/([σξψ]|ηνεγκ)α$/.test(letters)) return false;
   if (parts.aorist !== undefined || present.endsWith("μαι")) return true;
-  if (/[ηω]μι$/.test(present) || letters.endsWith("ηνεγκα")) return false;
-  return /([κφχθγδπ]|[οω][λνρ]?)α$/.test(letters);
+  if (/[ηω]μι$/.test(getLetters(present))) return false;
+  return /([κφχθγδπ]|[οω][λνρ]?)α$/.test(letters) || isReduplicated(letters, present);
 }
 
 /** Citations leave out the parts that a verb lacks, so a part is told by its ending. */
 function identifyPart(form: string, parts: Parts): PartName | undefined {
   const letters = getLetters(form);
-  const present = getLetters(getFirstForm(parts.present));
-  const isContractMiddle = letters.endsWith("ωμαι") && form.includes(CIRCUMFLEX);
-  if (isContractMiddle || (/(ω|ου?μαι)$/.test(letters) && !letters.endsWith("δεδομαι"))) {
-    return "future";
-  }
+  // After a perfect, πέπομαι is no future and ἐδάμην no middle.
+  const followsPerfect = (parts.perfect ?? parts.perfectMiddle) !== undefined;
+  const isContractMiddle = /(ω|ου)μαι$/.test(letters) && form.includes(CIRCUMFLEX);
+  if (isContractMiddle || /(ω|[σξψ]ομαι)$/.test(letters)) return "future";
+  if (letters.endsWith("ομαι") && !followsPerfect) return "future";
   if (letters.endsWith("μαι")) return "perfectMiddle";
-  if (/([αεοι]μην|ε(β|στ|φθ|τλ|πτ)ην|[αουω]ν)$/.test(letters)) return "aorist";
+  if (/([αεοι]μ|ε(β|στ|φθ|τλ|πτ))ην$/.test(letters)) {
+    return followsPerfect && parts.aorist ? "passive" : "aorist";
+  }
+  if (/[αουω]ν$/.test(letters)) return "aorist";
   if (letters.endsWith("ην")) return "passive";
-  if (letters.endsWith("α")) return isPerfect(letters, present, parts) ? "perfect" : "aorist";
+  if (letters.endsWith("α")) return isPerfect(letters, parts) ? "perfect" : "aorist";
   return undefined;
 }
 
@@ -52,7 +75,7 @@ function assignParts([present, ...cells]: string[]): Parts {
     // A past tense in -ον that is cited before the future is the imperfect.
     const followsImperfect = /(ον|ουν|ων|ο?υ?μην)$/.test(getLetters(getFirstForm(parts.aorist)));
     if (name === "future" && parts.future === undefined && followsImperfect) delete parts.aorist;
-    if (name !== undefined) parts[name] ??= cell;
+    if (name !== undefined) parts[name] = parts[name] ? `${parts[name]}/${cell}` : cell;
   }
   return parts;
 }
@@ -79,8 +102,8 @@ function findPrefixSplit(present: string, pastForm: string): PrefixSplit | undef
       if (past.prefixes.length < prefixes.length) return false;
       if (!startsWithVowel(base)) return /^h?ε/.test(past.base);
       const augments = listAugmentedStems(base).map(getFirstVowel);
-      // A few vowels take the syllabic augment: ἀνέῳξα.
-      return /^h?ε[αιω]/.test(past.base) || augments.includes(getFirstVowel(past.base));
+      // A few vowels take the syllabic augment (ἀνέῳξα), or are lost in the aorist (ὑπεσχόμην).
+      return /^h?ε([αιω]|σχο)/.test(past.base) || augments.includes(getFirstVowel(past.base));
     });
 }
 
