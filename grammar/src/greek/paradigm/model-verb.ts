@@ -9,7 +9,7 @@ import { listPresentSplits, parseVerbParadigm } from "./verb-paradigm";
 /** A remark, or an abbreviated part (-ήσω), which does not show its augment. */
 const IGNORED_TEXT = /\(.*?\)|[-‐‑–][^\s,;]+/g;
 const NON_PRINCIPAL_LABEL = /\b(imp|inf|part|ppf|piucch|cong|ott|tem[ai]|agg)/i;
-const DECOMPOSED_WORD = /^h?[α-ω][α-ω\u0300-\u0345]*$/;
+const DECOMPOSED_WORD = /^h?([α-ω]\p{M}*)+$/u;
 const CONTRACTED_ENDING = /(ω\u0342(μαι)?|ου\u0342μαι)$/;
 
 /** The ending of a present, with that of its imperfect. The first match applies. */
