@@ -32,3 +32,15 @@ test("an implied subject is paired with the finite verb of its clause", () => {
 test("a complement is quoted with its preposition and attribute", () => {
   expect(listComplements(CAESAR_SENTENCE).map(({ text }) => text)).toEqual(["in magnam Galliam"]);
 });
+
+test.each([
+  ["Quintus Fabius venit", ["Quintus Fabius"]],
+  ["Quintus, Fabius venit", ["Quintus", "Fabius"]],
+])("the subjects of %j are %j", (original, expected) => {
+  const sentence = createSentence(original, [
+    "Quintus | Quintus | noun | nom m sg | soggetto | 2",
+    "Fabius  | Fabius  | noun | nom m sg | soggetto | 2",
+    "venit",
+  ]);
+  expect(listSubjects(sentence).map(({ text }) => text)).toEqual(expected);
+});

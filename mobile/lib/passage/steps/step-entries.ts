@@ -1,10 +1,11 @@
 import type { Sentence } from "@chiosa/contract";
-import type { LogicalFunction } from "@chiosa/grammar";
+import { formatTag, type LogicalFunction } from "@chiosa/grammar";
 import {
   findWord,
   hasToken,
   listTokenIndexes,
   listWords,
+  listWrittenParts,
   type AnalyzedWord,
 } from "@/lib/word/analyzed-word";
 import { quoteTokens } from "../text/written-words";
@@ -46,13 +47,36 @@ const NON_COMPLEMENT_FUNCTIONS: LogicalFunction[] = [
   "indeterminata",
 ];
 
+/** True for the parts of a name (Quintus Fabius), but not for words joined by a comma or -que. */
+function isSamePhrase(sentence: Sentence, previous: AnalyzedWord, word: AnalyzedWord): boolean {
+  return (
+    word.function === previous.function &&
+    word.headIndex === previous.headIndex &&
+    word.features.case !== undefined &&
+    formatTag(word.features) === formatTag(previous.features) &&
+    listWrittenParts(sentence, word.token).length === 1 &&
+    sentence.original.slice(previous.token.end, word.token.start).trim() === ""
+  );
+}
+
 function listPhrases(sentence: Sentence, isMatch: (word: AnalyzedWord) => boolean): StepEntry[] {
   const words = listWords(sentence);
-  const modifiers = words.filter((word) => MODIFIER_FUNCTIONS.includes(word.function));
-  return words.filter(isMatch).map((word) => {
-    const phrase = [word, ...modifiers.filter(({ headIndex }) => hasToken(word, headIndex))];
+  const phrases: [AnalyzedWord, ...AnalyzedWord[]][] = [];
+  for (const word of words.filter(isMatch)) {
+    const previous = phrases.at(-1)?.at(-1);
+    if (previous && isSamePhrase(sentence, previous, word)) phrases.at(-1)?.push(word);
+    else phrases.push([word]);
+  }
+
+  return phrases.map((phrase) => {
+    const [word] = phrase;
+    const modifiers = words.filter(
+      (modifier) =>
+        MODIFIER_FUNCTIONS.includes(modifier.function) &&
+        phrase.some((member) => hasToken(member, modifier.headIndex)),
+    );
     return {
-      text: quoteTokens(sentence, phrase.flatMap(listTokenIndexes)),
+      text: quoteTokens(sentence, [...phrase, ...modifiers].flatMap(listTokenIndexes)),
       word,
       function: word.function,
       head: findWord(sentence, word.headIndex),

@@ -61,12 +61,14 @@ export function InflectionGrid({ language, tables, markedForms }: Props): ReactN
 
   const allRows = tables.flatMap((table) => table.rows);
   const labelStyle = {
-    width: estimateWidth(
-      [...tables.map(({ caption }) => caption), ...allRows.map(({ features }) => features)].map(
-        abbreviateFeatures,
+    width:
+      SPACING.xs +
+      estimateWidth(
+        [...tables.map(({ caption }) => caption), ...allRows.map(({ features }) => features)].map(
+          abbreviateFeatures,
+        ),
+        text.caption,
       ),
-      text.caption,
-    ),
   };
 
   function getCellStyle(columnIndex: number): ViewStyle[] {

@@ -1,14 +1,17 @@
 import type { VocabularyEntry } from "@chiosa/contract";
 import { formatTag, inflect, type Inflection, type Language } from "@chiosa/grammar";
-import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type ScrollView } from "react-native";
+import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Notice } from "@/lib/components/notice";
 import { Screen, ScreenScroll } from "@/lib/components/screen";
 import { TopBar } from "@/lib/components/top-bar";
+import { useTheme } from "@/lib/contexts/theme-context";
+import { capitalize } from "@/lib/i18n/capitalize";
 import { NoAnalysisScreen } from "@/lib/passage/passage-loader";
 import type { PassageScreenProps } from "@/lib/passage/passage-route";
+import { SPACING } from "@/lib/theme/theme";
 import {
   describeWordClass,
   findVocabularyEntry,
@@ -18,7 +21,13 @@ import {
 import { GroupChips } from "./group-chips";
 import { InflectionGrid } from "./inflection-grid";
 import { findMarkedForms, includesAny } from "./marked-forms";
-import { layOutTables, listSections, listSubsections, type FormGroup } from "./table-layout";
+import {
+  describeHeading,
+  layOutTables,
+  listSections,
+  listSubsections,
+  type FormGroup,
+} from "./table-layout";
 
 type Props = {
   language: Language;
@@ -29,7 +38,12 @@ type Props = {
 
 function InflectionTables({ language, word, entry, inflection }: Props): ReactNode {
   const { t } = useTranslation("word");
-  const forms = useMemo(() => inflect(language, inflection), [language, inflection]);
+  const { colors } = useTheme();
+  const { fullForm, surface } = word.token;
+  const forms = useMemo(
+    () => inflect(language, inflection, fullForm ?? surface),
+    [language, inflection, fullForm, surface],
+  );
   const markedForms = findMarkedForms(forms, word);
   const [sectionTag, setSectionTag] = useState<string>();
   const [subsectionTag, setSubsectionTag] = useState<string>();
@@ -51,15 +65,35 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
   const subsections = section ? listSubsections(section) : [];
   const subsection = findOpenGroup(subsections, subsectionTag);
 
+  // A participle fills a screen by itself, so they show one at a time. Tenses are stacked.
+  const isParticiple = section?.features.mood === "part";
+  const visibleGroups = subsections.filter((group) => !isParticiple || group === subsection);
+
   const scrollRef = useRef<ScrollView>(null);
-  function scrollToMarkedRow(): void {
-    const hasChosen = sectionTag !== undefined || subsectionTag !== undefined;
-    // Plural forms come last, and only they can lie below the first screenful.
-    if (!hasChosen && markedForms[0]?.features.number === "pl") scrollRef.current?.scrollToEnd();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [markedBottom, setMarkedBottom] = useState(0);
+  const scrollOffset =
+    sectionTag === undefined && subsectionTag === undefined
+      ? Math.max(0, markedBottom + SPACING.lg - viewportHeight)
+      : 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: scrollOffset });
+  }, [scrollOffset, sectionTag]);
+
+  function measureMarkedGroup(group: FormGroup, { nativeEvent }: LayoutChangeEvent): void {
+    const marked = markedForms.find((form) => group.forms.includes(form))?.features;
+    // The singular of a declined word is at the top of its only table, and needs no scrolling.
+    if (!marked || (marked.case && marked.number === "sg")) return;
+    setMarkedBottom(nativeEvent.layout.y + nativeEvent.layout.height);
   }
 
   return (
-    <ScreenScroll ref={scrollRef} onContentSizeChange={scrollToMarkedRow}>
+    <ScreenScroll
+      ref={scrollRef}
+      stickyHeaderIndices={[1]}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      contentContainerStyle={{ gap: SPACING.md }}
+    >
       <View>
         <AppText role="heading" variant="ancientTitle">
           {entry.lemma}
@@ -69,38 +103,48 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
           {describeWordClass(language, entry.pos, inflection)}
         </AppText>
       </View>
-      {entry.paradigmSource === "model" && (
-        <Notice tone="warning" icon="generated" message={t("inflection.generated")} />
-      )}
-      {markedForms.length === 0 && (
-        <Notice message={t("inflection.notMarked", { word: word.surface })} />
-      )}
-      {sections.length > 1 && (
-        <View>
+      <View style={{ backgroundColor: colors.page }}>
+        {sections.length > 1 && (
           <GroupChips
             language={language}
             groups={sections}
             openGroup={section}
             onChoose={setSectionTag}
           />
-          {subsection?.features.tense && (
-            <GroupChips
-              key={sectionTag}
-              language={language}
-              groups={subsections}
-              openGroup={subsection}
-              onChoose={setSubsectionTag}
-            />
+        )}
+        {isParticiple && (
+          <GroupChips
+            language={language}
+            groups={subsections}
+            openGroup={subsection}
+            onChoose={setSubsectionTag}
+          />
+        )}
+      </View>
+      {entry.paradigmSource === "model" && (
+        <Notice tone="warning" icon="generated" message={t("inflection.generated")} />
+      )}
+      {markedForms.length === 0 && (
+        <Notice message={t("inflection.notMarked", { word: word.surface })} />
+      )}
+      {visibleGroups.map((group) => (
+        <View
+          key={formatTag(group.features)}
+          onLayout={(event) => measureMarkedGroup(group, event)}
+          style={{ gap: SPACING.xs }}
+        >
+          {!isParticiple && group.features.tense && (
+            <AppText role="heading" variant="bodyStrong">
+              {capitalize(describeHeading(language, { ...section?.features, ...group.features }))}
+            </AppText>
           )}
+          <InflectionGrid
+            language={language}
+            tables={layOutTables(group)}
+            markedForms={markedForms}
+          />
         </View>
-      )}
-      {subsection && (
-        <InflectionGrid
-          language={language}
-          tables={layOutTables(subsection)}
-          markedForms={markedForms}
-        />
-      )}
+      ))}
     </ScreenScroll>
   );
 }
