@@ -2,7 +2,7 @@ export { findCreditedAuthor } from "./authors";
 export { removeDiacritics } from "./characters";
 export { cleanPastedText, type CleanedText } from "./clean-pasted-text";
 export { cutText } from "./cut-text";
-export { isItalianLine } from "./italian";
+export { countWordsByLanguage, isItalianLine } from "./italian";
 export { joinLines } from "./join-lines";
 export { isRomanNumeral } from "./latin-abbreviations";
 export { createLookupKey } from "./lookup-key";

@@ -1,3 +1,5 @@
+import { getHeight, getWidth, type Bounds } from "./bounds";
+
 /** Pixels run row by row, from 0 (black) to 255 (white). */
 export type GrayImage = { width: number; height: number; pixels: Uint8ClampedArray };
 
@@ -36,4 +38,34 @@ export function shrinkImage(image: GrayImage, factor: number): GrayImage {
     }
   }
   return output;
+}
+
+/** `bounds` are integers and may extend beyond `image`, where the result is white. */
+export function cropImage(image: GrayImage, bounds: Bounds): GrayImage {
+  const output = createWhiteImage(getWidth(bounds), getHeight(bounds));
+  const left = Math.max(bounds.left, 0);
+  const right = Math.min(bounds.right, image.width);
+  for (let y = Math.max(bounds.top, 0); y < Math.min(bounds.bottom, image.height); y++) {
+    const row = image.pixels.subarray(y * image.width + left, y * image.width + right);
+    output.pixels.set(row, (y - bounds.top) * output.width + left - bounds.left);
+  }
+  return output;
+}
+
+export function rotateHalfTurn(image: GrayImage): GrayImage {
+  return { ...image, pixels: image.pixels.slice().reverse() };
+}
+
+/** Maps `blackPoint` to black and `whitePoint` to white. */
+export function stretchContrast(
+  image: GrayImage,
+  blackPoint: number,
+  whitePoint: number,
+): GrayImage {
+  const scale = WHITE / Math.max(1, whitePoint - blackPoint);
+  const pixels = image.pixels.slice();
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = ((pixels[index] ?? WHITE) - blackPoint) * scale;
+  }
+  return { ...image, pixels };
 }

@@ -3,18 +3,16 @@ import type { GrayImage } from "../image/gray-image";
 import type { TessBaseApi, TesseractCore } from "./tesseract-core";
 
 const LSTM_ENGINE_MODE = 1;
+const RAW_LINE_SEGMENTATION_MODE = "13";
 const TSV_WORD_LEVEL = 5;
 
-export type OcrWord = {
-  text: string;
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-  lineId: string;
-  confidence: number;
+/** `confidence` runs from 0 to 100. */
+export type OcrWord = { text: string; confidence: number };
+
+export type OcrEngine = {
+  /** `image` holds one horizontal line of text. */
+  recognize: (image: GrayImage, model: Language) => OcrWord[];
 };
-export type OcrEngine = { recognize: (image: GrayImage, model: Language) => OcrWord[] };
 
 export function createOcrEngine(
   core: TesseractCore,
@@ -38,6 +36,9 @@ function createApi(core: TesseractCore, modelName: string, modelBytes: Uint8Arra
   if (api.Init(null, modelName, LSTM_ENGINE_MODE) !== 0) {
     throw new Error(`Tesseract cannot load the model "${modelName}".`);
   }
+  api.SetVariable("tessedit_pageseg_mode", RAW_LINE_SEGMENTATION_MODE);
+  api.SetVariable("tessedit_do_invert", "0");
+  api.SetVariable("user_defined_dpi", "300");
   return api;
 }
 
@@ -52,11 +53,8 @@ function encodePgm({ width, height, pixels }: GrayImage): Uint8Array {
 function parseWords(tsv: string): OcrWord[] {
   return tsv.split("\n").flatMap((row) => {
     const cells = row.split("\t");
-    const [left = 0, top = 0, width = 0, height = 0, confidence = 0] = cells
-      .slice(6, 11)
-      .map(Number);
-    const text = cells[11]?.trim().normalize("NFC");
-    if (Number(cells[0]) !== TSV_WORD_LEVEL || !text) return [];
-    return [{ text, left, top, width, height, confidence, lineId: cells.slice(2, 5).join() }];
+    const text = cells.at(-1)?.trim().normalize("NFC");
+    const isWord = Number(cells[0]) === TSV_WORD_LEVEL;
+    return isWord && text ? [{ text, confidence: Number(cells.at(-2)) }] : [];
   });
 }

@@ -1,41 +1,58 @@
-import type { RecognizedLine, RecognizedPage } from "@chiosa/contract";
+import type { RecognizedPage } from "@chiosa/contract";
 import type { Language } from "@chiosa/grammar";
+import { eraseBackgroundTexture } from "../image/background";
+import { hasBlurredInk } from "../image/blur-detection";
+import { getHeight } from "../image/bounds";
 import type { GrayImage } from "../image/gray-image";
 import { flattenLighting } from "../image/lighting";
-import { getSum } from "../statistics";
-import type { OcrEngine, OcrWord } from "./ocr-engine";
+import { sortInReadingOrder } from "../layout/reading-order";
+import { getMedian } from "../statistics";
+import { straightenPage } from "../straightening/straighten-page";
+import type { OcrEngine } from "./ocr-engine";
+import { createPageText } from "./page-text";
+import { readLine, type LineReading } from "./read-line";
+import { findUprightPage, type UprightPage } from "./upright-page";
 
-type ReadOptions = { language?: Language; onProgress: (fraction: number) => void };
+/** The share of the time that passes before the first line is read. */
+const PREPARATION_FRACTION = 0.3;
+/** A soft photo whose lines read with this confidence needs no retake. */
+const MIN_USABLE_CONFIDENCE = 80;
+/** Assumed when no line is found, as a share of the photo's longer side. */
+const TYPICAL_X_HEIGHT = 0.01;
+
+export type ReadOptions = { language?: Language; onProgress: (fraction: number) => void };
 export type PageReading = Omit<RecognizedPage, "image"> & { image: GrayImage };
 
 export function readPage(engine: OcrEngine, photo: GrayImage, options: ReadOptions): PageReading {
-  const image = flattenLighting(photo);
-  options.onProgress(0.1);
-  const la = engine.recognize(image, "la");
-  options.onProgress(0.6);
-  const grc = engine.recognize(image, "grc");
-  options.onProgress(1);
-  const getScore = (words: OcrWord[]): number =>
-    getSum(words.map((word) => word.confidence * word.width));
-  const language = options.language ?? (getScore(la) >= getScore(grc) ? "la" : "grc");
-  const words = { la, grc }[language];
-  const lineIds = [...new Set(words.map((word) => word.lineId))];
-  const lines = lineIds.map((lineId) => createLine(words.filter((word) => word.lineId === lineId)));
-  return { image, language, lines, title: "", author: "", isBlurred: false };
+  const evenPhoto = flattenLighting(photo);
+  eraseBackgroundTexture(evenPhoto);
+  options.onProgress(PREPARATION_FRACTION / 3);
+  const page = findUprightPage(engine, straightenPage(evenPhoto) ?? evenPhoto);
+  options.onProgress(PREPARATION_FRACTION);
+  const readings = readLines(engine, page, options);
+
+  const confidence = getMedian(readings.map((reading) => reading.confidence));
+  const xHeight =
+    getMedian(readings.map(getHeight)) || TYPICAL_X_HEIGHT * Math.max(photo.width, photo.height);
+  return {
+    ...createPageText(readings, options.language),
+    image: page.image,
+    isBlurred: confidence < MIN_USABLE_CONFIDENCE && hasBlurredInk(page.image, xHeight),
+  };
 }
 
-function createLine(words: OcrWord[]): RecognizedLine {
-  const left = Math.min(...words.map((word) => word.left));
-  const top = Math.min(...words.map((word) => word.top));
-  const width = Math.max(...words.map((word) => word.left + word.width)) - left;
-  const height = Math.max(...words.map((word) => word.top + word.height)) - top;
-  return {
-    role: "passage",
-    box: { left, top, width, height },
-    words: words.map(({ text, confidence, lineId, ...box }) => ({
-      text,
-      box,
-      isDoubtful: confidence < 70,
-    })),
-  };
+function readLines(
+  engine: OcrEngine,
+  { image, lines }: UprightPage,
+  { onProgress }: ReadOptions,
+): LineReading[] {
+  const readings: LineReading[] = [];
+  sortInReadingOrder(lines).forEach((line, index) => {
+    const expectedModel = readings.findLast(({ isLegible }) => isLegible)?.model ?? "la";
+    const reading = readLine(engine, image, line, expectedModel);
+    if (reading) readings.push(reading);
+    onProgress(PREPARATION_FRACTION + ((1 - PREPARATION_FRACTION) * (index + 1)) / lines.length);
+  });
+  // A stain that turned out not to be text may have passed for a column.
+  return sortInReadingOrder(readings);
 }

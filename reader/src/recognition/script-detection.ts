@@ -1,0 +1,30 @@
+import type { Language } from "@chiosa/grammar";
+import type { LineImage } from "./line-image";
+import { recognizeRange, type Recognition } from "./line-recognition";
+import type { OcrEngine } from "./ocr-engine";
+
+/** A model rarely reaches this confidence on the other alphabet, or on upside-down text. */
+export const CONCLUSIVE_CONFIDENCE = 75;
+/** In x-heights: about four words. */
+const SAMPLE_WIDTH = 24;
+
+/** The confidence of `model` on the first words of `line`. */
+export function getSampleConfidence(engine: OcrEngine, line: LineImage, model: Language): number {
+  return recognizeRange(engine, line, model, { left: 0, right: SAMPLE_WIDTH * line.xHeight })
+    .confidence;
+}
+
+/** Reads `line` with `expectedModel`, or with the other one if that suits its alphabet better. */
+export function recognizeInBestScript(
+  engine: OcrEngine,
+  line: LineImage,
+  expectedModel: Language,
+): Recognition {
+  const expected = recognizeRange(engine, line, expectedModel);
+  if (expected.confidence >= CONCLUSIVE_CONFIDENCE) return expected;
+
+  const otherModel = expectedModel === "la" ? "grc" : "la";
+  if (getSampleConfidence(engine, line, otherModel) <= expected.confidence) return expected;
+  const other = recognizeRange(engine, line, otherModel);
+  return other.confidence > expected.confidence ? other : expected;
+}
