@@ -7,7 +7,7 @@ import type { DoubtfulWord } from "./doubtful-words";
 import { usePageImageUri } from "./use-page-images";
 
 /** Around the word's box, as a fraction of its height: accents often lie outside the box. */
-const MARGIN_RATIO = 0.3;
+const MARGIN_RATIO = 0.15;
 
 function PieceImage({
   page,
