@@ -1,5 +1,5 @@
 import type { Passage } from "@chiosa/contract";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { applyMutations } from "@/lib/sync/mutation";
@@ -7,6 +7,7 @@ import { getPassageQueryKey } from "./query-client";
 import { selectEntriesById, selectHasSynced, selectPendingMutations } from "./selectors";
 import { useUserSelector, useUserSession } from "./store-context";
 import { useIsOnline } from "./use-is-online";
+import type { UserSession } from "./user-session";
 
 export type PassageState = {
   /** Pending edits are applied. Corrections are listed in each sentence, not yet applied. */
@@ -14,26 +15,43 @@ export type PassageState = {
   status: "loading" | "available" | "not_downloaded" | "missing" | "error";
 };
 
+type PassageQuery = {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Passage | null>;
+  staleTime: number;
+};
+
+function createPassageQuery({ userId, repository }: UserSession, id: string): PassageQuery {
+  return {
+    queryKey: getPassageQueryKey(userId, id),
+    queryFn: () => repository.readStoredPassage(id),
+    staleTime: Infinity,
+  };
+}
+
+/** Returns a function that reads the passage ahead of `usePassage`. */
+export function usePassagePrefetch(id: string): () => void {
+  const session = useUserSession();
+  const queryClient = useQueryClient();
+  return () => void queryClient.prefetchQuery(createPassageQuery(session, id));
+}
+
 export function usePassage(id: string): PassageState {
-  const { userId, repository, actions } = useUserSession();
+  const session = useUserSession();
   const isOnline = useIsOnline();
   const mutations = useUserSelector((state) => selectPendingMutations(state, id), shallowEqual);
   const isListed = useUserSelector((state) => selectEntriesById(state).has(id));
   const hasSynced = useUserSelector(selectHasSynced);
 
-  const stored = useQuery({
-    queryKey: getPassageQueryKey(userId, id),
-    queryFn: () => repository.readStoredPassage(id),
-    staleTime: Infinity,
-  });
+  const stored = useQuery(createPassageQuery(session, id));
   const passage = useMemo(
     () => applyMutations(stored.data ?? undefined, mutations),
     [stored.data, mutations],
   );
   // An absent or unreadable record does not wait for its turn in the background download.
   const download = useQuery({
-    queryKey: [userId, "download", id],
-    queryFn: () => actions.refreshPassage(id).then(() => null),
+    queryKey: [session.userId, "download", id],
+    queryFn: () => session.actions.refreshPassage(id).then(() => null),
     enabled: isOnline && isListed && !passage && !stored.isPending,
     gcTime: 0,
   });

@@ -12,6 +12,7 @@ import { formatDate } from "@/lib/i18n/format-date";
 import { isNotDownloaded, type CatalogEntry } from "@/lib/store/catalog-entry";
 import { selectWaitingMutations } from "@/lib/store/selectors";
 import { useUserSelector } from "@/lib/store/store-context";
+import { usePassagePrefetch } from "@/lib/store/use-passage";
 import { getScoreTone } from "@/lib/theme/score-tone";
 import { SPACING, type Tone } from "@/lib/theme/theme";
 import { getDisplayTitle } from "../display-title";
@@ -40,6 +41,7 @@ export function PassageRow(props: Props): ReactNode {
   const isWaiting = useUserSelector((state) =>
     selectWaitingMutations(state).some(({ passageId }) => passageId === entry.id),
   );
+  const prefetchPassage = usePassagePrefetch(entry.id);
   const { status, lastScore } = entry;
   const title = getDisplayTitle(entry);
   const details = [
@@ -50,7 +52,7 @@ export function PassageRow(props: Props): ReactNode {
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
-      <Touchable role="link" onPress={onPress} style={styles.content}>
+      <Touchable role="link" onPressIn={prefetchPassage} onPress={onPress} style={styles.content}>
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrinking}>
             {title}

@@ -1,5 +1,6 @@
 import type { Passage, Sentence } from "@chiosa/contract";
 import { createLookupKey, createSearchKey, splitSentences } from "@chiosa/grammar";
+import { groupBy } from "../group-by";
 import { defineIndex } from "../passage-index";
 
 /** Each key has a space at both ends, so " " + term finds a word by its start. */
@@ -19,6 +20,8 @@ export type SearchLine = {
 export type SearchDocument = {
   /** One for each sentence, in order. */
   lines: SearchLine[];
+  /** The distinct words of all keys, by first letter, so a term is sought among only a few. */
+  wordsByInitial: Record<string, string>;
   /** The exact lookup keys of the lemmas, each between two "|". */
   lemmas: string;
 };
@@ -43,6 +46,14 @@ function buildLine(
   };
 }
 
+function groupWordsByInitial(lines: SearchLine[]): Record<string, string> {
+  const keys = lines.map((line) => line.originalKey + line.lemmaKey + line.translationKey);
+  const groups = groupBy(new Set(keys.join("").match(/\S+/g)), (word) => word.charAt(0));
+  return Object.fromEntries(
+    [...groups].map(([initial, words]) => [initial, ` ${words.join(" ")} `]),
+  );
+}
+
 export function buildSearchDocument({ language, sourceText, sentences }: Passage): SearchDocument {
   const untranslatedSentences = splitSentences(language, sourceText)
     .filter(({ text }) => !sentences.some(({ original }) => original === text))
@@ -53,8 +64,10 @@ export function buildSearchDocument({ language, sourceText, sentences }: Passage
       tokens: [],
     }));
   const lemmas = new Set(sentences.flatMap(({ tokens }) => tokens.map(({ lemma }) => lemma)));
+  const lines = [...sentences, ...untranslatedSentences].map(buildLine);
   return {
-    lines: [...sentences, ...untranslatedSentences].map(buildLine),
+    lines,
+    wordsByInitial: groupWordsByInitial(lines),
     lemmas: `|${[...lemmas].map((lemma) => createLookupKey(language, lemma)).join("|")}|`,
   };
 }

@@ -2,13 +2,14 @@ import { expect, test } from "vitest";
 import { buildDocuments, LIBRARY_ENTRIES } from "../../../../test/fixtures/library";
 import { createExcerpt } from "./excerpt";
 import { buildSearchDocument } from "./search-index";
-import { searchLibrary, splitQuery } from "./search-library";
+import { findLineMatch, searchLibrary, splitQuery } from "./search-library";
 
 const documents = buildDocuments(buildSearchDocument);
 
 function findResults(query: string, entries = LIBRARY_ENTRIES) {
   const terms = splitQuery(query);
-  return searchLibrary(entries, documents, terms).map(({ entry, match }) => {
+  return searchLibrary(entries, documents, terms).map((entry) => {
+    const match = findLineMatch(entry, documents.get(entry.id), terms);
     const excerpt = match && createExcerpt(entry.language, match, terms);
     const words = excerpt?.highlights.map(({ start, end }) => excerpt.text.slice(start, end));
     return { title: entry.title, sentenceIndex: match?.sentenceIndex, words, text: excerpt?.text };

@@ -9,14 +9,8 @@ export type LineMatch = {
   side: "original" | "translation";
 };
 
-export type SearchResult = {
-  entry: CatalogEntry;
-  /** Null when the title and author match at least as well as any sentence. */
-  match: LineMatch | null;
-};
-
-type Pattern = { prefix: string; whole: string };
-type ParsedQuery = { words: Pattern[]; scored: Pattern[] };
+/** Keeps a tie-break, of at most 2 points, below the value of one point. */
+const TIE_BREAK_WEIGHT = 0.25;
 
 const headingKeys = new WeakMap<CatalogEntry, string>();
 
@@ -30,52 +24,37 @@ export function splitQuery(query: string): string[] {
   return createSearchKey(query).split(" ").filter(Boolean);
 }
 
-function parseQuery(terms: string[]): ParsedQuery {
-  const createPattern = (text: string): Pattern => ({ prefix: ` ${text}`, whole: ` ${text} ` });
-  const words = terms.map(createPattern);
-  return { words, scored: terms.length > 1 ? [...words, createPattern(terms.join(" "))] : words };
+/** 2 if `keys` hold `text` as whole words, 1 if they hold it at the start of a word, else 0. */
+function scoreText(keys: string[], text: string): number {
+  if (!keys.some((key) => key.includes(` ${text}`))) return 0;
+  return keys.some((key) => key.includes(` ${text} `)) ? 2 : 1;
 }
 
-/** A whole word counts twice as much as a word's start. The query as a phrase counts as a word. */
-function scoreKeys(keys: string[], query: ParsedQuery): number {
-  let score = 0;
-  for (const { prefix, whole } of query.scored) {
-    if (!keys.some((key) => key.includes(prefix))) continue;
-    score += keys.some((key) => key.includes(whole)) ? 2 : 1;
-  }
-  return score;
+/** Each term counts, and so do all of them as a phrase. */
+function scoreKeys(keys: string[], terms: string[]): number {
+  return [...terms, terms.join(" ")].reduce((score, text) => score + scoreText(keys, text), 0);
 }
 
-function hasPrefix(line: SearchLine, prefix: string): boolean {
-  const { originalKey, lemmaKey, translationKey } = line;
-  return (
-    originalKey.includes(prefix) || lemmaKey.includes(prefix) || translationKey.includes(prefix)
-  );
-}
-
-function searchPassage(
+/** 0 unless every term matches. A match of the title or author breaks a tie. */
+function scorePassage(
   entry: CatalogEntry,
-  lines: SearchLine[],
-  query: ParsedQuery,
-): (SearchResult & { score: number }) | null {
+  document: SearchDocument | undefined,
+  terms: string[],
+): number {
   const headingKey = getHeadingKey(entry);
-  const hasEveryWord = query.words.every(
-    ({ prefix }) => headingKey.includes(prefix) || lines.some((line) => hasPrefix(line, prefix)),
-  );
-  if (!hasEveryWord) return null;
-
-  const maxScore = query.scored.length * 2;
-  let score = scoreKeys([headingKey], query);
-  let match: LineMatch | null = null;
-  for (const [sentenceIndex, line] of lines.entries()) {
-    if (score === maxScore) break;
-    const originalScore = scoreKeys([line.originalKey, line.lemmaKey], query);
-    const lineScore = Math.max(originalScore, scoreKeys([line.translationKey], query));
-    if (lineScore <= score) continue;
-    score = lineScore;
-    match = { line, sentenceIndex, side: originalScore === lineScore ? "original" : "translation" };
+  let score = 0;
+  for (const term of terms) {
+    const termScore = scoreText([headingKey, document?.wordsByInitial[term.charAt(0)] ?? ""], term);
+    if (termScore === 0) return 0;
+    score += termScore;
   }
-  return { entry, match, score };
+  const phrase = terms.join(" ");
+  if (terms.length > 1) {
+    const lineKeys =
+      document?.lines.flatMap((line) => [line.originalKey, line.translationKey]) ?? [];
+    score += scoreText([headingKey, ...lineKeys], phrase);
+  }
+  return score + scoreText([headingKey], phrase) * TIE_BREAK_WEIGHT;
 }
 
 /**
@@ -86,13 +65,28 @@ export function searchLibrary(
   entries: CatalogEntry[],
   documents: IndexDocuments<SearchDocument> | null,
   terms: string[],
-): SearchResult[] {
-  const query = parseQuery(terms);
+): CatalogEntry[] {
   return entries
-    .map((entry) => searchPassage(entry, documents?.get(entry.id)?.lines ?? [], query))
-    .filter((result) => result !== null)
-    .sort(
-      (first, second) =>
-        second.score - first.score || Number(first.match !== null) - Number(second.match !== null),
-    );
+    .map((entry) => ({ entry, score: scorePassage(entry, documents?.get(entry.id), terms) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ entry }) => entry);
+}
+
+/** The best sentence of a found passage. Null when its title and author match at least as well. */
+export function findLineMatch(
+  entry: CatalogEntry,
+  document: SearchDocument | undefined,
+  terms: string[],
+): LineMatch | null {
+  let bestScore = scoreKeys([getHeadingKey(entry)], terms);
+  let match: LineMatch | null = null;
+  for (const [sentenceIndex, line] of document?.lines.entries() ?? []) {
+    const originalScore = scoreKeys([line.originalKey, line.lemmaKey], terms);
+    const score = Math.max(originalScore, scoreKeys([line.translationKey], terms));
+    if (score <= bestScore) continue;
+    bestScore = score;
+    match = { line, sentenceIndex, side: originalScore === score ? "original" : "translation" };
+  }
+  return match;
 }

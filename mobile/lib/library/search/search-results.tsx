@@ -10,12 +10,15 @@ import { openPassage } from "../open-passage";
 import type { IndexDocuments } from "../passage-index";
 import { createExcerpt } from "./excerpt";
 import type { SearchDocument } from "./search-index";
-import { searchLibrary, type SearchResult } from "./search-library";
+import { findLineMatch, searchLibrary } from "./search-library";
 
 type RowProps = Pick<RowHandlers, "onOpenMenu"> & { terms: string[] };
 
-const ResultRow = memo(function ResultRow(props: RowProps & SearchResult): ReactNode {
-  const { entry, match, terms, onOpenMenu } = props;
+type ResultRowProps = RowProps & { entry: CatalogEntry; document: SearchDocument | undefined };
+
+const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNode {
+  const { entry, document, terms, onOpenMenu } = props;
+  const match = findLineMatch(entry, document, terms);
   return (
     <PassageRow
       entry={entry}
@@ -45,7 +48,7 @@ type Props = RowProps & {
 export function SearchResults(props: Props): ReactNode {
   const { sortedEntries, documents, terms, onOpenMenu, emptyState } = props;
   const { t } = useTranslation("library");
-  const list = useRef<FlatList<SearchResult>>(null);
+  const list = useRef<FlatList<CatalogEntry>>(null);
   const results = useMemo(
     () => searchLibrary(sortedEntries, documents, terms),
     [sortedEntries, documents, terms],
@@ -63,11 +66,16 @@ export function SearchResults(props: Props): ReactNode {
       // Keyed by position, a keystroke updates the mounted rows instead of replacing them.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => (
-        <ResultRow entry={item.entry} match={item.match} terms={terms} onOpenMenu={onOpenMenu} />
+        <ResultRow
+          entry={item}
+          document={documents?.get(item.id)}
+          terms={terms}
+          onOpenMenu={onOpenMenu}
+        />
       )}
       ListHeaderComponent={<ListCaption text={caption} />}
       initialNumToRender={6}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
     />
   );
