@@ -25,11 +25,7 @@ describe("getHighlights", () => {
 });
 
 describe("findAdjacentWords", () => {
-  const sentences = [
-    CAESAR_SENTENCE,
-    createConstruction,
-    createSentence("Vicit.", ["Vicit"], { index: 1 }),
-  ];
+  const sentences = [CAESAR_SENTENCE, createSentence("Vicit.", ["Vicit"], { index: 1 })];
 
   test("skips the other token of a compound form and crosses into the next sentence", () => {
     expect(findAdjacentWords(sentences, { sentenceIndex: 0, tokenIndex: 6 })).toEqual({

@@ -56,7 +56,11 @@ export function SheetFrame({
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const closeSheet = useCallback(() => onSelect(null), [onSelect]);
   useHardwareBack(closeSheet);
+  const shownContentId = useRef(contentId);
   useEffect(() => {
+    // Skipped on mount, where scrolling would force an extra layout.
+    if (shownContentId.current === contentId) return;
+    shownContentId.current = contentId;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [contentId]);
 

@@ -24,7 +24,9 @@ export function WordDetails({ passage, sentence, word, isHint, onSelect }: Props
   const entry = findVocabularyEntry(passage, word.token);
   const check = <WordCheck key={word.token.id} passage={passage} sentence={sentence} word={word} />;
   // The link searches the whole library, which must not delay the rest of the sheet.
-  const linkedLemma = useDeferredValue<string | null>(word.token.lemma, null);
+  const linkedLemma = useDeferredValue(word.token.lemma);
+  // What lies below the first screenful renders after the sheet has opened.
+  const hasOpened = useDeferredValue(true, false);
   const isDoubtful = word.status === "contradicted";
   return (
     <>
@@ -49,10 +51,8 @@ export function WordDetails({ passage, sentence, word, isHint, onSelect }: Props
       <WordSyntax sentence={sentence} word={word} isHint={isHint} onSelect={onSelect} />
       <Divider />
       <WordMorphology language={language} word={word} entry={entry} />
-      {!isDoubtful && check}
-      {!isHint && linkedLemma !== null && (
-        <LemmaPassagesLink passage={passage} lemma={linkedLemma} />
-      )}
+      {hasOpened && !isDoubtful && check}
+      {hasOpened && !isHint && <LemmaPassagesLink passage={passage} lemma={linkedLemma} />}
     </>
   );
 }
