@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/lib/components/app-text";
 import { ThemeContext } from "@/lib/contexts/theme-context";
 import { createTheme, RADIUS, SPACING } from "@/lib/theme/theme";
+import { SamplePhotoChooser } from "./sample-photo-chooser";
 import { SwitchPanel } from "./switch-panel";
 
 /** A small tab on the top edge, above the app, that opens the switches of the stand-ins. */
@@ -25,6 +26,7 @@ export function DevOverlay(): ReactNode {
         </AppText>
       </Pressable>
       {isPanelOpen && <SwitchPanel onClose={() => setIsPanelOpen(false)} />}
+      <SamplePhotoChooser />
     </ThemeContext>
   );
 }

@@ -2,7 +2,7 @@ import { createWebViewTextReader } from "@chiosa/reader";
 import type { ComponentType } from "react";
 import { Platform } from "react-native";
 import { createPhoneServices } from "@/lib/services/phone-services";
-import type { PhotoPicker, Services, TextReader } from "@/lib/services/services";
+import type { PhotoPicker, PhotoPickResult, Services, TextReader } from "@/lib/services/services";
 import { SAMPLE_TEXTS } from "../samples";
 import { appSwitches } from "./app-switches";
 import { browserFileSharer } from "./browser-file-sharer";
@@ -11,6 +11,7 @@ import { addBrowserStyles } from "./browser-styles";
 import { createFixedTextReader } from "./fixed-text-reader";
 import { createIframeTextReader } from "./iframe-text-reader";
 import { createLocalBilling } from "./local-billing";
+import { samplePhotoChooser } from "./sample-photo-chooser";
 
 function addReaderSwitches(textReader: TextReader): TextReader {
   return {
@@ -26,7 +27,9 @@ function addPickerSwitches(photoPicker: PhotoPicker): PhotoPicker {
   return {
     async pickPhoto(source, options) {
       if (appSwitches.permissionDenied) return { status: "permission_denied" };
-      return photoPicker.pickPhoto(source, options);
+      const openPicker = (): Promise<PhotoPickResult> => photoPicker.pickPhoto(source, options);
+      const chooser = source === "camera" && samplePhotoChooser.current;
+      return chooser ? chooser.choosePhoto(openPicker) : openPicker();
     },
   };
 }

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   tabBar: { minHeight: 60, paddingLeft: SPACING.lg },
   actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
   inlineTitle: { flex: 1 },
-  titles: { gap: SPACING.xs },
+  titles: { flexShrink: 1, gap: SPACING.xs },
 });
