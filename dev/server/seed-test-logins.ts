@@ -39,8 +39,7 @@ async function exhaustQuota(database: Database, userId: string): Promise<void> {
 }
 
 async function insertSamples(database: Database, userIds: string[]): Promise<void> {
-  const results = await Promise.allSettled(SAMPLE_TEXTS.map(generateSeedPassage));
-  const samples = results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
+  const samples = await Promise.all(SAMPLE_TEXTS.map(generateSeedPassage));
   await runTransaction(database, async (transaction) => {
     for (const [index, sample] of samples.entries()) {
       const createdAt = new Date(Date.now() - (index + 1) * SAMPLE_INTERVAL_MS);
