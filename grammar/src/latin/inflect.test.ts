@@ -156,3 +156,10 @@ test.each([
   });
   fc.assert(property, { seed: 3, numRuns: 200 });
 });
+
+test("the rare form of a text brings its missing series into the table", () => {
+  const forms = inflect("la", getLexeme("pugno", "verb").inflection!, "pugnata");
+  expect(forms.map(({ stem, ending }) => stem + ending)).toEqual(
+    expect.arrayContaining(["pugnata", "pugnatorum"]),
+  );
+});
