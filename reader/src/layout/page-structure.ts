@@ -52,11 +52,15 @@ export function findPageStructure(lines: PrintedLine[], language: Language): Pag
   };
 }
 
+/** A line that reads badly still counts when it stands among others of the same type. */
 function selectLegibleLines(lines: PrintedLine[]): PrintedLine[] {
   const paragraphs = groupParagraphs(lines).filter(
-    (paragraph) => paragraph.isContinuation || paragraph.lines.some((line) => line.isLegible),
+    (paragraph) =>
+      paragraph.isContinuation ||
+      paragraph.content === "credit" ||
+      paragraph.lines.some((line) => line.isLegible),
   );
-  return paragraphs.length > 0 ? paragraphs.flatMap((paragraph) => paragraph.lines) : lines;
+  return paragraphs.flatMap((paragraph) => paragraph.lines);
 }
 
 function findCandidates(paragraphs: Paragraph[], language: Language): Paragraph[] {

@@ -41,3 +41,7 @@ export function recognizeRange(
   const confidence = getSum(words.map((word) => (word.confidence * getWidth(word)) / totalWidth));
   return { model, words, confidence };
 }
+
+export function joinWords(words: { text: string }[]): string {
+  return words.map(({ text }) => text).join(" ");
+}

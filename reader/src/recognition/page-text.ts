@@ -4,9 +4,12 @@ import { getHeight, getWidth, type Bounds, type HorizontalRange } from "../image
 import { detectLanguage, findPageStructure } from "../layout/page-structure";
 import { findAuthor } from "../layout/paragraphs";
 import { reviewWords } from "../words/word-review";
+import { joinWords } from "./line-recognition";
 import type { LineReading } from "./read-line";
 
 const STRUCTURE_ROLES = ["passage", "heading", "author"] as const;
+/** Sans-serif type has one shape for I and l. */
+const MISREAD_ARTICLE = /^[Il1|]{2,3}(?= \p{Ll})/u;
 // In x-heights: a box takes in the accents and the descenders.
 const BOX_ASCENT = 1.8;
 const BOX_HEIGHT = 2.4;
@@ -25,11 +28,14 @@ export function createPageText(
       role === "passage"
         ? structure.passage.slice(0, structure.passage.indexOf(reading))
         : readings.slice(0, index);
-    return createLine(reading, role, precedingLines.map(({ text }) => text).join(" "));
+    return createLine(reading, role, joinWords(precedingLines));
   });
 
   const headingLines = lines.filter(({ role }) => role === "heading");
-  const title = joinLines(headingLines.map(({ words }) => words.map(({ text }) => text).join(" ")));
+  const title = joinLines(headingLines.map(({ words }) => joinWords(words))).replace(
+    MISREAD_ARTICLE,
+    "Il",
+  );
   return { language, lines, title, author: findAuthor(structure.author[0]?.text ?? "") ?? "" };
 }
 

@@ -1,4 +1,4 @@
-import type { RecognizedPage } from "@chiosa/contract";
+import { LIMITS, type RecognizedPage } from "@chiosa/contract";
 import type { Language } from "@chiosa/grammar";
 import { eraseBackgroundTexture } from "../image/background";
 import { hasBlurredInk } from "../image/blur-detection";
@@ -8,6 +8,7 @@ import { flattenLighting } from "../image/lighting";
 import { sortInReadingOrder } from "../layout/reading-order";
 import { getMedian } from "../statistics";
 import { straightenPage } from "../straightening/straighten-page";
+import { joinWords } from "./line-recognition";
 import type { OcrEngine } from "./ocr-engine";
 import { createPageText } from "./page-text";
 import { readLine, type LineReading } from "./read-line";
@@ -35,10 +36,17 @@ export function readPage(engine: OcrEngine, photo: GrayImage, options: ReadOptio
   const xHeight =
     getMedian(readings.map(getHeight)) || TYPICAL_X_HEIGHT * Math.max(photo.width, photo.height);
   return {
-    ...createPageText(readings, options.language),
+    ...createPageText(hasText(readings) ? readings : [], options.language),
     image: page.image,
     isBlurred: confidence < MIN_USABLE_CONFIDENCE && hasBlurredInk(page.image, xHeight),
   };
+}
+
+/** Any picture yields a few letters somewhere. */
+function hasText(readings: LineReading[]): boolean {
+  return (
+    joinWords(readings.filter(({ isLegible }) => isLegible)).length >= LIMITS.sourceTextMinLength
+  );
 }
 
 function readLines(
@@ -49,8 +57,7 @@ function readLines(
   const readings: LineReading[] = [];
   sortInReadingOrder(lines).forEach((line, index) => {
     const expectedModel = readings.findLast(({ isLegible }) => isLegible)?.model ?? "la";
-    const reading = readLine(engine, image, line, expectedModel);
-    if (reading) readings.push(reading);
+    readings.push(...readLine(engine, image, line, expectedModel));
     onProgress(PREPARATION_FRACTION + ((1 - PREPARATION_FRACTION) * (index + 1)) / lines.length);
   });
   // A stain that turned out not to be text may have passed for a column.

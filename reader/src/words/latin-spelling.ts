@@ -6,7 +6,7 @@ const MISSPELLING = /q(?![uv])|w|(\p{L})\1\1(?<![icx])|^[^aeiouyv]{4,}$|.[fgjkqv
 export function correctLatinSpelling(text: string): string {
   // The model has no length marks. It writes an accent instead, and sometimes the vowel twice.
   return removeDiacritics(text.replace(/[àá][aàá]|a[àá]/g, "a"))
-    .replace(/(?<=\p{Ll})0(?=\p{Ll})/gu, "o")
+    .replace(/(?<=\p{L})0(?=\p{Ll})/gu, "o")
     .replace(/(?<=\p{Ll})[&€](?=\p{Ll})/gu, "e")
     .replace(/(?<=^\P{L}*)[l|](?=[bcdgl-npr-t])/u, "I");
 }

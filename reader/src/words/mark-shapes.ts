@@ -1,24 +1,24 @@
 // Classifies the ink after a word. Lengths are in x-heights and areas in square x-heights.
 import { getCenterY, getHeight, getWidth } from "../image/bounds";
 import type { Component } from "../image/components";
-import { cropImage } from "../image/gray-image";
+import { cropImage, WHITE } from "../image/gray-image";
 import { FAINT_INK_THRESHOLD } from "../recognition/line-image";
 import { getSum } from "../statistics";
 import type { WordInk } from "./word-ink";
 
 const MIN_STOP_AREA = 0.02;
 const MIN_RAISED_MARK_AREA = 0.038;
-const MAX_MARK_HEIGHT = 0.75;
+const MAX_APOSTROPHE_HEIGHT = 0.75;
 const MAX_DOT_HEIGHT = 0.46;
 const MAX_DOT_ELONGATION = 2;
-const MAX_PERIOD_SCORE = 1.4;
 const MIN_COMMA_SCORE = 2;
+/** A row this much darker than paper counts as a whole pixel of faint ink. */
+const HALO_CONTRAST = 60;
 const STOP_WIDTH = 0.22;
 
 export type MarkShape =
   | "period"
   | "comma"
-  | "period_or_comma"
   | "raised_dot"
   | "apostrophe"
   | "hyphen"
@@ -32,27 +32,29 @@ export function classifyMark(mark: Component, ink: WordInk): MarkShape {
   const area = mark.area / xHeight ** 2;
   // About 1.3 for a disc, and 2 or more for a mark with a tail.
   const elongation = height ** 2 / area;
-  if (area < MIN_STOP_AREA || height > MAX_MARK_HEIGHT) return "fragment";
+  if (area < MIN_STOP_AREA) return "fragment";
 
-  if (getCenterY(mark) > baseline - 0.3 * xHeight) {
+  if (getCenterY(mark) > baseline - 0.3 * xHeight && mark.top > baseline - 0.6 * xHeight) {
     const faintTail = measureHalo(mark, ink, "below") - measureHalo(mark, ink, "above");
     const score = elongation + (5 * (mark.bottom + faintTail - baseline)) / xHeight;
-    if (score > MIN_COMMA_SCORE) return "comma";
-    return score < MAX_PERIOD_SCORE ? "period" : "period_or_comma";
+    return score > MIN_COMMA_SCORE ? "comma" : "period";
   }
   if (height < 0.8 * width && width > 0.35) return "hyphen";
-  if (area < MIN_RAISED_MARK_AREA) return "fragment";
+  if (area < MIN_RAISED_MARK_AREA || height > MAX_APOSTROPHE_HEIGHT) return "fragment";
   return elongation < MAX_DOT_ELONGATION && height < MAX_DOT_HEIGHT ? "raised_dot" : "apostrophe";
 }
 
-/** Counts the rows of faint ink next to `mark`. Blur fades a comma's tail into such rows. */
+/** The depth of the faint ink next to `mark`, in pixels. Blur fades a comma's tail into it. */
 function measureHalo(mark: Component, { image }: WordInk, side: "above" | "below"): number {
-  for (let rowCount = 0; rowCount < getHeight(mark); rowCount++) {
-    const top = side === "below" ? mark.bottom + rowCount : mark.top - rowCount - 1;
+  let depth = 0;
+  for (let distance = 0; distance < getHeight(mark); distance++) {
+    const top = side === "below" ? mark.bottom + distance : mark.top - distance - 1;
     const row = cropImage(image, { left: mark.left, right: mark.right, top, bottom: top + 1 });
-    if (row.pixels.every((value) => value >= FAINT_INK_THRESHOLD)) return rowCount;
+    const darkest = Math.min(...row.pixels);
+    depth += Math.min(1, (WHITE - darkest) / HALO_CONTRAST);
+    if (darkest >= FAINT_INK_THRESHOLD) break;
   }
-  return getHeight(mark);
+  return depth;
 }
 
 /** Whether the last letter ends in a blob on the baseline: a period or comma that touches it. */

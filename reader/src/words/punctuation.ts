@@ -1,5 +1,5 @@
-// The models confuse comma and period, see periods in wide spaces, and lack the Greek raised dot.
-// A mark's shape and height tell these apart better than they do.
+// Both models see periods in wide spaces. The Greek one also takes commas for periods, and lacks
+// the raised dot. A mark's shape and height tell these apart better than they do.
 import type { Language } from "@chiosa/grammar";
 import { classifyMark, hasTouchingStop, type MarkShape } from "./mark-shapes";
 import type { WordInk } from "./word-ink";
@@ -28,7 +28,7 @@ export function correctPunctuation(text: string, ink: WordInk, model: Language):
 }
 
 function isStop(shape: MarkShape): boolean {
-  return shape === "period" || shape === "comma" || shape === "period_or_comma";
+  return shape === "period" || shape === "comma";
 }
 
 function correctOpeningQuote(text: string, ink: WordInk): string {
@@ -75,9 +75,8 @@ function readStop(
     }
     return hasTouchingStop(ink) ? recognizedStop : "";
   }
-  if (recognizedStop === "." && shape === "comma") return ",";
-  if (recognizedStop === "," && shape === "period") return ".";
-  return recognizedStop;
+  const hasTail = model === "grc" && shape === "comma";
+  return hasTail ? recognizedStop.replace(".", ",").replace(":", ";") : recognizedStop;
 }
 
 function readClosingQuote(recognized: string, shapes: MarkShape[]): string {
