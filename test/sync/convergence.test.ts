@@ -15,7 +15,7 @@ import {
 } from "./sync-fixture";
 
 const SEED = Number(process.env.SYNC_SEED ?? 20270108);
-const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 8);
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 12);
 
 const EDITS = ["create", "rename", "editSource", "correctTranslation", "correctWord"] as const;
 const FAULTS = ["none", "lostRequest", "lostResponse", "lateDuplicate", "unauthorized"] as const;
@@ -37,8 +37,8 @@ function createHistory() {
     deletedIds: new Set<string>(),
     /** Each typed value is unique. `field` names what it was written to. */
     writes: [] as { passageId: string; field: string; value: string }[],
-    /** Source texts that a student had on screen when they replaced them. */
-    replacedTexts: new Set<string>(),
+    /** Source texts that a student had on screen when they replaced or deleted them. */
+    discardedTexts: new Set<string>(),
     /** Typed values, in the order of their first arrival at the server. */
     deliveredValues: new Set<string>(),
     duplicates: [] as (() => Promise<unknown>)[],
@@ -89,9 +89,10 @@ async function runStep(device: SyncDevice, step: Step, history: History) {
     history.writes.push({ passageId: id, field, value });
   if (step.action === "delete") {
     history.deletedIds.add(id);
+    history.discardedTexts.add(passage.sourceText);
     await actions.deletePassage(id);
   } else if (step.action === "editSource") {
-    history.replacedTexts.add(passage.sourceText);
+    history.discardedTexts.add(passage.sourceText);
     recordWrite("source");
     await actions.editSource(id, { language: "la", sourceText: text });
   } else if (step.action === "rename" || !sentenceId) {
@@ -134,7 +135,7 @@ function expectNothingLostOrResurrected(
   const writes = history.writes.filter(({ passageId }) => !history.deletedIds.has(passageId));
   for (const { field, value } of writes) {
     expect([...history.deliveredValues, ...refusedTexts]).toContain(value);
-    if (field === "source" && !history.replacedTexts.has(value)) {
+    if (field === "source" && !history.discardedTexts.has(value)) {
       expect(passages.map(({ sourceText }) => sourceText)).toContain(value);
     }
   }

@@ -47,6 +47,22 @@ test("a correction stays visible when the connection drops right after it is acc
   expect((await device.readPassages())[0]!.sentences[0]!.translationCorrection).toBe("La mia");
 });
 
+test("an edit repeated after a lost response does not undo a later one", async () => {
+  await device.actions.updatePassage(passage.id, { title: "Primo" });
+  device.network.intercept = async (routeName, send) => {
+    await send();
+    return failRequests("offline")(routeName, send);
+  };
+  await device.synchronize();
+  const otherDevice = await startSyncedDevice(user);
+  await otherDevice.actions.updatePassage(passage.id, { title: "Secondo" });
+  await otherDevice.synchronize();
+  device.network.intercept = deliverRequest;
+  await device.synchronize();
+
+  expect(await device.readPassages()).toMatchObject([{ title: "Secondo" }]);
+});
+
 test("a refused edit keeps its text and does not block the outbox", async () => {
   const draft = createDraftInput();
   await device.actions.correctTranslation(passage.id, passage.sentences[0]!.id, "La mia");

@@ -7,6 +7,7 @@ import { generateTestPassage, type TestUser } from "../support/test-user";
 import { createUser, startSyncedDevice, type SyncDevice } from "./sync-fixture";
 
 const MAX_RECORD_BYTES = 1_000_000;
+const CORRUPT_VALUE = '{"truncated';
 const LONGEST_TRANSLATION = "ὦ".repeat(LIMITS.translationMaxLength);
 
 let user: TestUser;
@@ -23,7 +24,7 @@ beforeEach(async () => {
 function corruptRecords(keyPattern: RegExp) {
   const keys = [...device.storage.values.keys()].filter((key) => keyPattern.test(key));
   expect(keys).not.toEqual([]);
-  keys.forEach((key) => device.storage.values.set(key, '{"truncated'));
+  keys.forEach((key) => device.storage.values.set(key, CORRUPT_VALUE));
 }
 
 async function expectBlockedStart(storageProblem: string) {
@@ -34,7 +35,7 @@ async function expectBlockedStart(storageProblem: string) {
   for (const [key, value] of valuesBefore) expect(device.storage.values.get(key)).toBe(value);
 }
 
-test.each([/outbox/, /catalog/, /form-drafts/, /settings/, /format-version/])(
+test.each([/outbox/, /catalog/, /form-drafts/, /format-version/])(
   "a failed read of %s blocks the start and overwrites nothing",
   async (keyPattern) => {
     device.storage.unreadableKeys = keyPattern;
@@ -45,6 +46,15 @@ test.each([/outbox/, /catalog/, /form-drafts/, /settings/, /format-version/])(
 test("a corrupt outbox blocks the start and is not overwritten", async () => {
   corruptRecords(/outbox/);
   await expectBlockedStart("unreadable");
+});
+
+test("corrupt settings neither block the start nor are overwritten", async () => {
+  device.storage.values.set("device/settings", CORRUPT_VALUE);
+  await device.restart();
+  expect(device.getSessionState().status).toBe("signed_in");
+
+  await device.manager.close();
+  expect(device.storage.values.get("device/settings")).toBe(CORRUPT_VALUE);
 });
 
 test("a store of a newer format is refused and left untouched", async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/lib/components/notice";
+import { AppText } from "@/lib/components/app-text";
+import { Card } from "@/lib/components/card";
 import { ProgressBar } from "@/lib/components/progress-bar";
 import { selectEntries, selectIsSyncStalled, selectMissingCount } from "@/lib/store/selectors";
 import { useUserSelector } from "@/lib/store/store-context";
@@ -15,8 +16,9 @@ export function DownloadNotice(): ReactNode {
   if (done === total) return null;
   const message = t(isStalled ? "sync.downloadPaused" : "sync.downloading", { done, total });
   return (
-    <Notice icon="download" tone="accent" message={message}>
+    <Card>
+      <AppText variant="caption">{message}</AppText>
       <ProgressBar fraction={done / total} label={message} />
-    </Notice>
+    </Card>
   );
 }

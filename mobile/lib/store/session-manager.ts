@@ -115,8 +115,10 @@ export function createSessionManager(dependencies: StoreDependencies): SessionMa
   }
 
   async function open(): Promise<void> {
+    await closeSession();
     await upgradeFormat(storage);
-    settingsPersistence ??= await loadSettings();
+    // Unreadable settings must not lock the library: the defaults then apply, and are not written.
+    settingsPersistence ??= await loadSettings().catch(() => null);
     const [userId, token] = await Promise.all([
       storage.getItem(ACTIVE_USER_KEY),
       tokenStore.getToken(),

@@ -40,7 +40,8 @@ export function usePassage(id: string): PassageState {
   const session = useUserSession();
   const isOnline = useIsOnline();
   const mutations = useUserSelector((state) => selectPendingMutations(state, id), shallowEqual);
-  const isListed = useUserSelector((state) => selectEntriesById(state).has(id));
+  const revision = useUserSelector((state) => selectEntriesById(state).get(id)?.revision);
+  const isListed = revision !== undefined;
   const hasSynced = useUserSelector(selectHasSynced);
 
   const stored = useQuery(createPassageQuery(session, id));
@@ -57,7 +58,8 @@ export function usePassage(id: string): PassageState {
   });
 
   if (passage) return { passage, status: "available" };
-  if (isListed ? download.isSuccess : hasSynced) return { passage, status: "missing" };
+  const isLostByServer = revision === 0 && download.isSuccess;
+  if ((!isListed && hasSynced) || isLostByServer) return { passage, status: "missing" };
   if (stored.isPending) return { passage, status: "loading" };
   if (isOnline) return { passage, status: download.isError ? "error" : "loading" };
   return { passage, status: stored.isError ? "error" : "not_downloaded" };

@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/lib/components/icon";
 import { IconButton } from "@/lib/components/icon-button";
 import { Touchable } from "@/lib/components/touchable";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useIsCompact } from "@/lib/hooks/use-font-scale";
 import { formatDate } from "@/lib/i18n/format-date";
 import { isNotDownloaded, type CatalogEntry } from "@/lib/store/catalog-entry";
 import { selectWaitingMutations } from "@/lib/store/selectors";
@@ -41,6 +42,7 @@ export function PassageRow(props: Props): ReactNode {
   const isWaiting = useUserSelector((state) =>
     selectWaitingMutations(state).some(({ passageId }) => passageId === entry.id),
   );
+  const isCompact = useIsCompact();
   const prefetchPassage = usePassagePrefetch(entry.id);
   const { status, lastScore } = entry;
   const title = getDisplayTitle(entry);
@@ -49,6 +51,13 @@ export function PassageRow(props: Props): ReactNode {
     formatDate(entry.createdAt, dateFormat),
     status === "ready" && t(isNotDownloaded(entry) ? "row.notDownloaded" : "status.ready"),
   ];
+  const scoreBadge = lastScore !== null && (
+    <Badge
+      label={t("row.score", { score: lastScore })}
+      icon="study"
+      tone={getScoreTone(lastScore)}
+    />
+  );
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
@@ -62,15 +71,7 @@ export function PassageRow(props: Props): ReactNode {
               <Icon name="favorite" size={17} color={colors.accent} />
             </View>
           )}
-          {lastScore !== null && (
-            <View style={styles.score}>
-              <Badge
-                label={t("row.score", { score: lastScore })}
-                icon="study"
-                tone={getScoreTone(lastScore)}
-              />
-            </View>
-          )}
+          {!isCompact && scoreBadge && <View style={styles.score}>{scoreBadge}</View>}
         </View>
         {children ?? (
           <AppText variant="ancientSmall" color="textMuted" numberOfLines={1}>
@@ -83,6 +84,7 @@ export function PassageRow(props: Props): ReactNode {
             {details.filter(Boolean).join(" · ")}
           </AppText>
           {status !== "ready" && <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} />}
+          {isCompact && scoreBadge}
           {isWaiting && <Badge label={t("row.pending")} icon="sync" tone="warning" />}
           {isGenerated && <ProvenanceBadge provenance="generated" />}
         </View>

@@ -1,23 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useIsCompact } from "@/lib/hooks/use-font-scale";
 import { formatDate } from "@/lib/i18n/format-date";
 import { RADIUS, SPACING } from "@/lib/theme/theme";
 
 const BAR_LENGTH = 140;
-/** The width per unit of font scale that twelve labelled columns need. */
-const MIN_COLUMNS_WIDTH = 330;
 
 export type MonthBar = { timestamp: string; value: number | null };
 
 /** Columns side by side; with large text they no longer fit and become rows. */
 export function MonthChart({ bars, maxValue }: { bars: MonthBar[]; maxValue: number }): ReactNode {
   const { t } = useTranslation("library");
-  const { colors, textScale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width >= MIN_COLUMNS_WIDTH * fontScale * textScale;
+  const { colors } = useTheme();
+  const hasColumns = !useIsCompact();
 
   return (
     <View style={hasColumns ? styles.columns : styles.rows}>

@@ -1,6 +1,7 @@
 import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
+import { useFontScale } from "@/lib/hooks/use-font-scale";
 import type { CatalogEntry } from "@/lib/store/catalog-entry";
 import { HighlightedText } from "../highlighted-text";
 import { ListCaption } from "../list-caption";
@@ -18,6 +19,7 @@ type ResultRowProps = RowProps & { entry: CatalogEntry; document: SearchDocument
 
 const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNode {
   const { entry, document, terms, onOpenMenu } = props;
+  const fontScale = useFontScale();
   const match = findLineMatch(entry, document, terms);
   return (
     <PassageRow
@@ -31,7 +33,7 @@ const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNode {
         <HighlightedText
           excerpt={createExcerpt(entry.language, match, terms)}
           isAncient={match.side === "original"}
-          numberOfLines={2}
+          numberOfLines={Math.ceil(2 * fontScale)}
         />
       )}
     </PassageRow>
