@@ -8,6 +8,7 @@ import {
   type LanguageModelUsage,
 } from "ai";
 import { createIdleTimeout, type IdleTimeout } from "./idle-timeout";
+import { createMergeDeltasMiddleware } from "./merge-text-deltas";
 import type { Model, ModelUsage } from "./model";
 import type { ModelSettings } from "./model-settings";
 import { assertAnswerComplete, isCreditExhausted, toModelError } from "./vendor-errors";
@@ -54,12 +55,12 @@ export function createVendorModel(settings: ModelSettings): Model {
       const idleTimeout = createIdleTimeout(settings.MODEL_TIMEOUT_SECONDS * 1000);
       const connection = new AbortController();
       const signal = AbortSignal.any([request.signal, idleTimeout.signal, connection.signal]);
+      const middleware = [createAttemptMiddleware(idleTimeout)];
+      if (request.jsonSchema)
+        middleware.push(createMergeDeltasMiddleware(() => idleTimeout.restart()));
       try {
         const { fullStream } = streamText({
-          model: wrapLanguageModel({
-            model: providerModel,
-            middleware: createAttemptMiddleware(idleTimeout),
-          }),
+          model: wrapLanguageModel({ model: providerModel, middleware }),
           system: {
             role: "system",
             content: request.system,
