@@ -15,7 +15,7 @@ export const serverSettingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: z.string().default("loopback"),
   GENERATION_TIMEOUT_SECONDS: positiveIntegerSchema.default(600),
-  LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).default("info"),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 export type ServerSettings = z.output<typeof serverSettingsSchema>;
 

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { createUniqueEmail, submitPassage } from "../support/test-user";
 import { setUpTestServer } from "../support/vitest-server";
 
-const { server } = await setUpTestServer();
+const { server } = await setUpTestServer({ environment: { LOG_LEVEL: "debug" } });
 
 test("signing up logs no address, token or password", async () => {
   const email = createUniqueEmail();

@@ -1,4 +1,5 @@
 import { spawnSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { openDatabase } from "@chiosa/server/db/database";
 import { afterAll, afterEach, expect, onTestFinished, test } from "vitest";
 import { createHttpApi } from "../../mobile/lib/services/http-api";
@@ -122,6 +123,26 @@ test("SIGTERM exits with 0 and hands a running generation to the next start", as
   const nextServer = await startProcess();
   expect((await waitForGeneration(createHttpApi(nextServer.url, token), id)).status).toBe("ready");
   expect(nextServer.logLines.join()).not.toContain("lease expired");
+});
+
+test("SIGTERM lets an open request finish", async () => {
+  const server = await startProcess();
+  const { api } = await insertTestUser(database, server.url);
+  const { id, sentences } = await generateTestPassage(api);
+  model.reset();
+  model.pause();
+  const body = { id: randomUUID(), sentenceId: sentences[0]!.id, userText: "La ragazza" };
+  const attempt = api.scoreTranslation({ params: { id }, body });
+  await waitUntil(() => model.requests[0]);
+
+  const exitCode = server.stop("SIGTERM");
+  await waitUntil(
+    () => api.getHealth().catch(() => null),
+    (health) => health === null,
+  );
+  model.reset();
+  expect((await attempt).id).toBe(body.id);
+  expect(await exitCode).toBe(0);
 });
 
 test("a vendor error that quotes the prompt leaves no passage in the process's output", async () => {

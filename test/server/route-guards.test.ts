@@ -13,7 +13,7 @@ await insertPracticeRows(server.context.database, generated);
 const passage = await owner.api.getPassage({ params: { id: generated.id } });
 
 const openApi = await (await fetch(`${server.url}/openapi.json`)).json();
-const routes = Object.entries<RouteDefinition>(ROUTES).filter(([, route]) => findOperation(route));
+const routes = Object.entries<RouteDefinition>(ROUTES);
 
 const IDS_BY_COLLECTION: Record<string, string> = {
   passages: passage.id,

@@ -1,4 +1,5 @@
 import type { ServerContext } from "../context";
+import { openDatabase } from "../db/database";
 import type { RunRow } from "../db/schema";
 import { executeRun } from "./execute-run";
 import { renewLeases } from "./run-leases";
@@ -19,7 +20,9 @@ export type Worker = {
 type ActiveRun = { run: RunRow; controller: AbortController; execution: Promise<void> };
 
 export function startWorker(context: ServerContext): Worker {
-  const { database, jobQueue, settings, logger } = context;
+  const { jobQueue, settings, logger } = context;
+  // On the shared pool, a burst of requests could delay a heartbeat until its leases expired.
+  const heartbeatDatabase = openDatabase(settings.DATABASE_URL, 1);
   const activeRuns = new Map<string, ActiveRun>();
   let isStopped = false;
 
@@ -46,7 +49,7 @@ export function startWorker(context: ServerContext): Worker {
   async function sendHeartbeat(): Promise<void> {
     const runIds = [...activeRuns.keys()];
     if (runIds.length === 0) return;
-    const existingIds = await renewLeases(database, runIds);
+    const existingIds = await renewLeases(heartbeatDatabase, runIds);
     for (const runId of runIds) {
       if (!existingIds.has(runId)) activeRuns.get(runId)?.controller.abort();
     }
@@ -71,6 +74,7 @@ export function startWorker(context: ServerContext): Worker {
       isStopped = true;
       clearInterval(timer);
       await Promise.all(tasks.map((task) => task.waitUntilIdle()));
+      await heartbeatDatabase.$client.end();
       await Promise.all(
         [...activeRuns.values()].map(async ({ run, controller, execution }) => {
           controller.abort();

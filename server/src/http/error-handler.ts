@@ -25,6 +25,6 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const response = reportError(error, request.log);
+  const response = reportError(error, request.log.child({ req: request }));
   void reply.status(ERROR_STATUS[response.code]).send(response);
 }

@@ -11,6 +11,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import type { z } from "zod";
 import { createAuthenticator, type Authentication } from "../auth/sessions";
 import type { Database } from "../db/database";
+import { JsonText } from "./json-text";
 
 type ValidatedParts<Name extends RouteName> = {
   [Part in keyof Routes[Name] & ("params" | "query" | "body")]: z.output<Routes[Name][Part]>;
@@ -22,7 +23,9 @@ export type RouteInput<Name extends RouteName> = ValidatedParts<Name> &
     reply: FastifyReply;
   };
 
-type RouteOutput<Name extends RouteName> = Name extends "askTutor" ? Readable : RouteResponse<Name>;
+type RouteOutput<Name extends RouteName> = Name extends "askTutor"
+  ? Readable
+  : RouteResponse<Name> | JsonText<RouteResponse<Name>>;
 
 /** Registers a route of the contract, with its validation, authentication and OpenAPI entry. */
 export type Router = {
@@ -60,11 +63,14 @@ export function createRouter(app: FastifyInstance, database: Database): Router {
           if (route.isPublic) return;
           request.setDecorator("authentication", await authenticate(request.headers.authorization));
         },
-        handler(request, reply) {
+        async handler(request, reply) {
           const { params, query, body } = request;
           const authentication = request.getDecorator<Authentication | null>("authentication");
           const input: unknown = { params, query, body, request, reply, ...authentication };
-          return handle(input as RouteInput<typeof name>);
+          const output = await handle(input as RouteInput<typeof name>);
+          if (!(output instanceof JsonText)) return output;
+          void reply.type("application/json; charset=utf-8");
+          return output.toBuffer();
         },
       });
     },

@@ -1,7 +1,7 @@
 import type { PassageSummary, Sentence, SentenceAnalysis } from "@chiosa/contract";
 import type { PassageRow, SentenceRow } from "../db/schema";
 
-const EMPTY_ANALYSIS: SentenceAnalysis = {
+export const EMPTY_ANALYSIS: SentenceAnalysis = {
   tokens: [],
   compoundForms: [],
   constructions: [],
@@ -28,7 +28,9 @@ export function toPassageSummary(row: PassageRow): PassageSummary {
   };
 }
 
-export function toSentence(row: SentenceRow): Sentence {
+export function toSentenceFields(
+  row: Omit<SentenceRow, "analysis">,
+): Omit<Sentence, keyof SentenceAnalysis> {
   return {
     id: row.id,
     index: row.index,
@@ -36,8 +38,11 @@ export function toSentence(row: SentenceRow): Sentence {
     translation: row.translation ?? "",
     translationCorrection: row.translationCorrection,
     wordCorrections: row.wordCorrections,
-    ...(row.analysis ?? EMPTY_ANALYSIS),
   };
+}
+
+export function toSentence(row: SentenceRow): Sentence {
+  return { ...toSentenceFields(row), ...(row.analysis ?? EMPTY_ANALYSIS) };
 }
 
 export type HistoryEntry<Row> = Omit<Row, "createdAt"> & { createdAt: string };

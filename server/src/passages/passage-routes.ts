@@ -3,6 +3,7 @@ import { withUserLock } from "../db/user-lock";
 import { startGeneration } from "../generation/start-generation";
 import type { Worker } from "../generation/worker";
 import { HttpError } from "../http/http-error";
+import { joinJsonArray, wrapJsonField } from "../http/json-text";
 import type { Router } from "../http/router";
 import { createPassage } from "./create-passage";
 import { deletePassage } from "./delete-passage";
@@ -37,9 +38,9 @@ export function addPassageRoutes(router: Router, context: ServerContext, worker:
     return passage;
   });
 
-  router.addRoute("getPassageBatch", async ({ user, body }) => ({
-    passages: await loadPassages(user.id, body.ids),
-  }));
+  router.addRoute("getPassageBatch", async ({ user, body }) =>
+    wrapJsonField("passages", joinJsonArray(await loadPassages(user.id, body.ids))),
+  );
 
   router.addRoute("updatePassage", ({ user, params, body: { mutationId, ...changes } }) =>
     withUserLock(database, user.id, async (transaction) => {
