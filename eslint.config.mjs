@@ -36,6 +36,7 @@ export default defineConfig(
       eqeqeq: "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.ttf$"] }],
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },
   },

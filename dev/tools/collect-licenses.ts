@@ -11,7 +11,7 @@ const DATA_NOTICES = [
   {
     name: "Literata",
     license: "OFL-1.1",
-    path: "node_modules/@expo-google-fonts/literata/LICENSE_FONT",
+    path: "mobile/assets/fonts/LICENSE",
   },
   {
     name: "Material Design Icons (Pictogrammers)",

@@ -10,8 +10,7 @@ export function buildPrintStyles(fonts: EmbeddedFonts): string {
     @font-face { font-family: Literata; src: url(data:font/ttf;base64,${fonts.regular}); }
     @font-face { font-family: Literata; font-weight: 600; src: url(data:font/ttf;base64,${fonts.bold}); }
     @page { size: A4; margin: 16mm; @bottom-right { content: counter(page); font: 8pt Literata; } }
-    /* The side margin holds the breathings that overhang a Greek capital. */
-    body { margin: 0 6pt; color: ${text}; font: 8.5pt/1.35 Literata, serif; overflow-wrap: break-word; }
+    body { margin: 0; color: ${text}; font: 8.5pt/1.35 Literata, serif; overflow-wrap: break-word; }
     h1, h2, h3, p { margin: 0 0 4pt; }
     h1 { font-size: 20pt; line-height: 1.2; }
     h2 { margin-top: 20pt; color: ${accent}; font-size: 14pt; }

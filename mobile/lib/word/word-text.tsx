@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { PixelRatio, StyleSheet, Text, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextStyle } from "react-native";
 import { Icon } from "@/lib/components/icon";
 import { useTheme } from "@/lib/contexts/theme-context";
 import type { Palette } from "@/lib/theme/palettes";
@@ -27,26 +27,14 @@ function getColorStyle(colors: Palette, highlight?: Highlight, mark?: WordMark):
   return { color: colors.text };
 }
 
-/** In Literata each mark of an initial Greek capital (Ἔ) hangs this far left of the text, in em. */
-const MARK_OVERHANG = 0.18;
-
-/** The left padding that keeps those marks inside the text's box. */
-export function getOverhang(text: string, fontSize: number): number {
-  const marks = /^[Α-Ω]([\u0300-\u0342]+)/.exec(text.normalize("NFD"))?.[1];
-  return marks ? marks.length * MARK_OVERHANG * fontSize * PixelRatio.getFontScale() : 0;
-}
-
 /** A word with its highlight and mark, drawn alike in the text, the sheet and the legend. */
 export function WordText({ text, highlight, mark, variant = "ancientWord" }: Props): ReactNode {
   const theme = useTheme();
   const colorStyle = getColorStyle(theme.colors, highlight, mark);
-  const boxStyle = {
-    paddingLeft: WORD_INSET - 1 + getOverhang(text, theme.text[variant].fontSize),
-    // A border in the color of the surface separates the backgrounds of adjacent words.
-    borderColor: colorStyle.backgroundColor ? theme.colors.surface : "transparent",
-  };
+  // A border in the color of the surface separates the backgrounds of adjacent words.
+  const borderColor = colorStyle.backgroundColor ? theme.colors.surface : "transparent";
   return (
-    <Text style={[styles.word, theme.text[variant], boxStyle, colorStyle]}>
+    <Text style={[styles.word, theme.text[variant], { borderColor }, colorStyle]}>
       {text}
       {mark && <Icon name={mark} size={14} color={colorStyle.color?.toString()} />}
     </Text>
@@ -57,7 +45,7 @@ const styles = StyleSheet.create({
   word: {
     flexShrink: 1,
     textAlign: "center",
-    paddingRight: WORD_INSET - 1,
+    paddingHorizontal: WORD_INSET - 1,
     borderWidth: 1,
     borderRadius: RADIUS.small,
   },

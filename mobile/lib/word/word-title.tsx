@@ -4,18 +4,17 @@ import { AppText } from "@/lib/components/app-text";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { ANCIENT_FONTS } from "@/lib/theme/theme";
 import type { AnalyzedWord } from "./analyzed-word";
-import { getOverhang } from "./word-text";
 
 /** The word as written, with a hyphen and the accent color between stem and ending. */
 export function WordTitle({ word }: { word: AnalyzedWord }): ReactNode {
-  const { colors, text } = useTheme();
+  const { colors } = useTheme();
   return (
     <AppText
       role="heading"
       aria-label={word.surface}
       aria-live="polite"
       variant="ancientTitle"
-      style={{ flexShrink: 1, paddingLeft: getOverhang(word.surface, text.ancientTitle.fontSize) }}
+      style={{ flexShrink: 1 }}
     >
       {word.members.map(({ index, surface, endingStart }, position) => {
         const stem = surface.slice(0, endingStart || undefined);
