@@ -2,7 +2,7 @@ import { LANGUAGES } from "@chiosa/grammar";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/lib/components/button";
 import { FormTextField } from "@/lib/components/form-text-field";
 import { IconButton } from "@/lib/components/icon-button";
@@ -132,10 +132,15 @@ export function SourceEditor({
             style={styles.doneButton}
           />
         )}
-        <View style={[styles.actions, isKeyboardVisible && styles.hidden]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={isKeyboardVisible && styles.hidden}
+          contentContainerStyle={styles.actions}
+        >
           <SourceProblemNotice form={form} />
           {actions}
-        </View>
+        </ScrollView>
       </View>
     </>
   );
@@ -143,7 +148,8 @@ export function SourceEditor({
 
 const styles = StyleSheet.create({
   text: { minHeight: 184 },
-  dock: { padding: SPACING.xs, borderTopWidth: StyleSheet.hairlineWidth },
+  // With large text the notices and buttons scroll, and leave room for the form.
+  dock: { maxHeight: "55%", padding: SPACING.xs, borderTopWidth: StyleSheet.hairlineWidth },
   doneButton: { alignSelf: "flex-end" },
   actions: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   hidden: { display: "none" },
