@@ -1,11 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Resolver,
-  type UseFormReturn,
-} from "react-hook-form";
+import { type PropsWithChildren, type ReactNode } from "react";
+import { type FieldValues, type Resolver, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/lib/components/button";
@@ -15,7 +9,7 @@ import { ErrorNotice } from "@/lib/components/notice";
 import { Screen, ScreenScroll } from "@/lib/components/screen";
 import { TopBar } from "@/lib/components/top-bar";
 import { useAsyncAction } from "@/lib/hooks/use-async-action";
-import { useFormDraft } from "@/lib/store/use-form-draft";
+import { useStoredForm } from "@/lib/hooks/use-stored-form";
 import { SPACING } from "@/lib/theme/theme";
 
 type Options<Values extends FieldValues> = {
@@ -42,13 +36,8 @@ export function useDraftForm<Values extends FieldValues>({
   onSave,
   onClose,
 }: Options<Values>): { form: UseFormReturn<Values>; actions: ActionProps } {
-  const [draft, setDraft, clearDraft] = useFormDraft(draftKey, initialValues);
-  const form = useForm({ resolver, defaultValues: draft as DefaultValues<Values> });
-  const { subscribe, handleSubmit } = form;
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => setDraft(values) }),
-    [subscribe, setDraft],
-  );
+  const { form, clearDraft } = useStoredForm(draftKey, resolver, initialValues);
+  const { handleSubmit } = form;
 
   function closeForm(): void {
     clearDraft();

@@ -1,9 +1,9 @@
 import { LIMITS } from "@chiosa/contract";
 import { cleanPastedText, guessLanguage, type CleanedText } from "@chiosa/grammar";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState } from "react";
-import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
-import { useFormDraft } from "@/lib/store/use-form-draft";
+import { useState } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useStoredForm } from "@/lib/hooks/use-stored-form";
 import { cleanPastedChange } from "./pasted-text";
 import {
   findSourceProblem,
@@ -37,16 +37,14 @@ export type SourceForm = Pick<
 
 /** The form of a passage's source. What is typed is stored under `draftKey` until `resetForm`. */
 export function useSourceForm(draftKey: string, initialValues: SourceValues): SourceForm {
-  const [draft, setDraft, clearDraft] = useFormDraft(draftKey, initialValues);
-  const { control, getFieldState, getValues, handleSubmit, reset, setFocus, setValue, subscribe } =
-    useForm({ resolver: zodResolver(sourceValuesSchema), defaultValues: draft });
+  const { form, clearDraft } = useStoredForm(
+    draftKey,
+    zodResolver(sourceValuesSchema),
+    initialValues,
+  );
+  const { control, getFieldState, getValues, handleSubmit, reset, setFocus, setValue } = form;
   const values = useWatch({ control, compute: (currentValues: SourceValues) => currentValues });
   const [paste, setPaste] = useState<Paste | null>(null);
-
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: (state) => setDraft(state.values) }),
-    [subscribe, setDraft],
-  );
 
   function setText(text: string): void {
     const language = guessLanguage(text);
