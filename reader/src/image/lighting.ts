@@ -13,13 +13,25 @@ export function flattenLighting(image: GrayImage): GrayImage {
   const cellSize = Math.max(3, Math.round(Math.max(width, height) / GRID_SIZE));
   const paper = closeImage(shrinkImage(image, cellSize), CLOSING_RADIUS, CLOSING_RADIUS);
 
+  const getCellPosition = (pixel: number, cellCount: number): number =>
+    clamp((pixel + 0.5) / cellSize - 0.5, 0, cellCount - 1);
+  const paperColumns = Float32Array.from({ length: width }, (_, x) =>
+    getCellPosition(x, paper.width),
+  );
+
   const output = createWhiteImage(width, height);
+  const gains = new Float32Array(paper.width + 1);
   for (let y = 0, index = 0; y < height; y++) {
-    const paperY = clamp((y + 0.5) / cellSize - 0.5, 0, paper.height - 1);
+    const paperY = getCellPosition(y, paper.height);
+    for (let column = 0; column < paper.width; column++) {
+      gains[column] = WHITE / (samplePixel(paper, column, paperY) + 1);
+    }
     for (let x = 0; x < width; x++, index++) {
-      const paperX = clamp((x + 0.5) / cellSize - 0.5, 0, paper.width - 1);
-      const brightness = samplePixel(paper, paperX, paperY);
-      output.pixels[index] = (WHITE * ((pixels[index] ?? 0) + 1)) / (brightness + 1);
+      const paperX = paperColumns[x] ?? 0;
+      const column = paperX | 0;
+      const leftGain = gains[column] ?? 0;
+      const gain = leftGain + ((gains[column + 1] ?? 0) - leftGain) * (paperX - column);
+      output.pixels[index] = gain * ((pixels[index] ?? 0) + 1);
     }
   }
   return output;

@@ -21,7 +21,11 @@ function dilateAndTranspose({ width, height, pixels }: GrayImage, radius: number
     for (let x = 0; x < width; x++) {
       const end = y * width + Math.min(x + radius, width - 1);
       let maximum = 0;
-      for (let index = y * width + Math.max(x - radius, 0); index <= end; index++) {
+      for (
+        let index = y * width + Math.max(x - radius, 0);
+        index <= end && maximum < WHITE;
+        index++
+      ) {
         maximum = Math.max(maximum, pixels[index] ?? 0);
       }
       output.pixels[x * height + y] = maximum;

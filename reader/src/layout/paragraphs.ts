@@ -78,7 +78,8 @@ function continuesLayout(previous: PrintedLine, line: PrintedLine): boolean {
 }
 
 function canChangeLanguage(previous: PrintedLine, line: PrintedLine): boolean {
-  if (/^\p{Ll}/u.test(line.text)) return false;
+  if (/^\p{Ll}/u.test(line.text))
+    return endsSentence(previous.text) && isItalianLine(previous.text);
   return (
     endsSentence(previous.text) ||
     isItalianLine(previous.text) ||

@@ -32,9 +32,7 @@ export function findTextLines(glyphs: Bounds[]): TextLine[] {
   // The second pass joins the pieces that were too short to place in the first.
   const lines = joinSegments(joinSegments(segments));
   const reliableLines = lines.filter((line) => line.glyphs.length >= MIN_RELIABLE_GLYPH_COUNT);
-  const xHeight = getMedian(
-    reliableLines.flatMap((line) => line.glyphs.map(() => getHeight(line))),
-  );
+  const xHeight = getMainXHeight(reliableLines);
 
   const shortLines = lines
     .filter((line) => line.glyphs.length < MIN_RELIABLE_GLYPH_COUNT)
@@ -46,6 +44,10 @@ export function findTextLines(glyphs: Bounds[]): TextLine[] {
     )
     .map((line) => ({ ...line, top: Math.max(line.top, line.bottom - xHeight) }));
   return [...reliableLines, ...shortLines];
+}
+
+function getMainXHeight(lines: TextLine[]): number {
+  return getMedian(lines.flatMap((line) => line.glyphs.map(() => getHeight(line))));
 }
 
 function createLine(glyphs: Bounds[]): TextLine {
@@ -74,19 +76,24 @@ function isMarkOf(chain: TextLine, segment: TextLine): boolean {
   );
 }
 
+function getLongerLine(a: TextLine, b: TextLine): TextLine {
+  return a.glyphs.length >= b.glyphs.length ? a : b;
+}
+
 function isSameRow(a: TextLine, b: TextLine): boolean {
   const overlap = getVerticalOverlap(a, b);
-  const longer = a.glyphs.length >= b.glyphs.length ? a : b;
+  const longer = getLongerLine(a, b);
   return (
     overlap >= 0.5 * getHeight(longer) && overlap >= 0.35 * Math.max(getHeight(a), getHeight(b))
   );
 }
 
 function joinSegments(segments: TextLine[]): TextLine[] {
+  const mainXHeight = getMainXHeight(segments);
   const lines: TextLine[] = [];
   for (const segment of [...segments].sort((a, b) => a.left - b.left)) {
     const line = lines.find(
-      (line) => isSameRow(line, segment) && isWordSpace(line, segment, segments),
+      (line) => isSameRow(line, segment) && isWordSpace(line, segment, segments, mainXHeight),
     );
     if (line) Object.assign(line, createLine([...line.glyphs, ...segment.glyphs]));
     else lines.push({ ...segment });
@@ -94,8 +101,15 @@ function joinSegments(segments: TextLine[]): TextLine[] {
   return lines;
 }
 
-function isWordSpace(before: TextLine, after: TextLine, segments: TextLine[]): boolean {
-  const xHeight = getHeight(before.glyphs.length > after.glyphs.length ? before : after);
+function isWordSpace(
+  before: TextLine,
+  after: TextLine,
+  segments: TextLine[],
+  mainXHeight: number,
+): boolean {
+  const longer = getLongerLine(before, after);
+  const xHeight =
+    longer.glyphs.length >= MIN_RELIABLE_GLYPH_COUNT ? getHeight(longer) : mainXHeight;
   const gap = after.left - before.right;
   if (gap <= MAX_PLAIN_SPACE * xHeight) return true;
   if (gap > MAX_STRETCHED_SPACE * xHeight) return false;

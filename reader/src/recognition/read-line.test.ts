@@ -30,6 +30,13 @@ test.each([
   expect(readWords(`${recognizedWord} ποτε`, "grc", [accent, mark])[0].text).toBe(expected);
 });
 
+test.each([
+  ["arma. cano", "arma,"],
+  ["arma. Roma", "arma."],
+])("reads %s with a tailed stop as %s", (recognizedText, expected) => {
+  expect(readWords(recognizedText, "la", [COMMA])[0].text).toBe(expected);
+});
+
 test("drops a period for which there is no ink", () => {
   expect(readWords("arma. cano", "la", [])[0].text).toBe("arma");
 });

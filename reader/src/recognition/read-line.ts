@@ -9,10 +9,9 @@ import { createLineImage, removeComponents, type LineImage } from "./line-image"
 import { joinWords, recognizeRange, type PlacedWord, type Recognition } from "./line-recognition";
 import { removeNumbers, rereadAsNumber } from "./numbers";
 import type { OcrEngine } from "./ocr-engine";
-import { recognizeInBestScript } from "./script-detection";
+import { MIN_LEGIBLE_CONFIDENCE, recognizeInBestScript } from "./script-detection";
 import { estimateTextWidth } from "./word-alignment";
 
-const MIN_LEGIBLE_CONFIDENCE = 50;
 /** Letter count times confidence. The page's edge or a stain yields no word that reaches it. */
 const MIN_WORD_EVIDENCE = 150;
 /** In x-heights. A credit without parentheses is set off from the passage by this much. */

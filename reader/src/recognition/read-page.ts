@@ -51,12 +51,13 @@ function hasText(readings: LineReading[]): boolean {
 
 function readLines(
   engine: OcrEngine,
-  { image, lines }: UprightPage,
+  { image, lines, bestSample }: UprightPage,
   { onProgress }: ReadOptions,
 ): LineReading[] {
   const readings: LineReading[] = [];
   sortInReadingOrder(lines).forEach((line, index) => {
-    const expectedModel = readings.findLast(({ isLegible }) => isLegible)?.model ?? "la";
+    const previousModel = readings.findLast(({ isLegible }) => isLegible)?.model ?? "la";
+    const expectedModel = line === bestSample.line ? bestSample.model : previousModel;
     readings.push(...readLine(engine, image, line, expectedModel));
     onProgress(PREPARATION_FRACTION + ((1 - PREPARATION_FRACTION) * (index + 1)) / lines.length);
   });

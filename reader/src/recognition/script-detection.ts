@@ -1,12 +1,13 @@
 import type { Language } from "@chiosa/grammar";
 import type { LineImage } from "./line-image";
-import { recognizeRange, type Recognition } from "./line-recognition";
+import { joinWords, recognizeRange, type Recognition } from "./line-recognition";
 import type { OcrEngine } from "./ocr-engine";
 
 /** A model rarely reaches this confidence on the other alphabet, or on upside-down text. */
 export const CONCLUSIVE_CONFIDENCE = 75;
-/** In x-heights: about four words. */
-const SAMPLE_WIDTH = 24;
+export const MIN_LEGIBLE_CONFIDENCE = 50;
+/** In x-heights: about three words. */
+const SAMPLE_WIDTH = 20;
 
 /** The confidence of `model` on the first words of `line`. */
 export function getSampleConfidence(engine: OcrEngine, line: LineImage, model: Language): number {
@@ -21,10 +22,15 @@ export function recognizeInBestScript(
   expectedModel: Language,
 ): Recognition {
   const expected = recognizeRange(engine, line, expectedModel);
-  if (expected.confidence >= CONCLUSIVE_CONFIDENCE) return expected;
+  // One Italian word can pass for Greek, as Esopo for Εβορο, but then it has no accent.
+  const isPlausible =
+    expectedModel === "la" || /\p{M}/u.test(joinWords(expected.words).normalize("NFD"));
+  if (isPlausible && expected.confidence >= CONCLUSIVE_CONFIDENCE) return expected;
 
   const otherModel = expectedModel === "la" ? "grc" : "la";
   if (getSampleConfidence(engine, line, otherModel) <= expected.confidence) return expected;
   const other = recognizeRange(engine, line, otherModel);
-  return other.confidence > expected.confidence ? other : expected;
+  // Accents keep the Greek model's confidence low, so Latin must also be legible to win.
+  const minConfidence = otherModel === "la" ? MIN_LEGIBLE_CONFIDENCE : 0;
+  return other.confidence > Math.max(expected.confidence, minConfidence) ? other : expected;
 }

@@ -20,6 +20,7 @@ const RULES: Rule[] = [
   // The model writes a letter twice when it wavers between two readings of it.
   [String.raw`([αεηιουωΑΕΗΙΟΥΩ])\p{M}+(?=\1${BREATHING})`, ""],
   [`${WORD_START}κκ|κκ(?=τ)`, "κ"],
+  [String.raw`([θφχ])\1`, "$1"],
   // It also reads the breathing before a capital as an apostrophe, besides or instead.
   [`${WORD_START}’(?=[ΑΕΗΙΟΥΩΡ]${BREATHING})`, ""],
   [String.raw`${WORD_START}’([ΑΕΗΙΟΩ])(?![ιυ]${BREATHING})(?=\p{Ll})`, `$1${SMOOTH}`],

@@ -15,9 +15,10 @@ export function checkWordsAgainstInk(
   erasedMarks: Bounds[],
 ): PlacedWord[] {
   return attachPunctuation(words).map((word, index, allWords) => {
-    const ink = getWordInk(line, word, allWords[index + 1], erasedMarks);
+    const nextWord = allWords[index + 1];
+    const ink = getWordInk(line, word, nextWord, erasedMarks);
     const text = model === "grc" ? correctGreekLetters(word.text, ink) : word.text;
-    return { ...word, text: correctPunctuation(text, ink, model) };
+    return { ...word, text: correctPunctuation(text, nextWord?.text ?? "", ink, model) };
   });
 }
 

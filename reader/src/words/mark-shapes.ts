@@ -11,7 +11,8 @@ const MIN_RAISED_MARK_AREA = 0.038;
 const MAX_APOSTROPHE_HEIGHT = 0.75;
 const MAX_DOT_HEIGHT = 0.46;
 const MAX_DOT_ELONGATION = 2;
-const MIN_COMMA_SCORE = 2;
+const MAX_PERIOD_SCORE = 1.9;
+const MIN_COMMA_SCORE = 2.5;
 /** A row this much darker than paper counts as a whole pixel of faint ink. */
 const HALO_CONTRAST = 60;
 const STOP_WIDTH = 0.22;
@@ -19,6 +20,8 @@ const STOP_WIDTH = 0.22;
 export type MarkShape =
   | "period"
   | "comma"
+  /** Between the two: the next word decides. */
+  | "period_or_comma"
   | "raised_dot"
   | "apostrophe"
   | "hyphen"
@@ -37,7 +40,8 @@ export function classifyMark(mark: Component, ink: WordInk): MarkShape {
   if (getCenterY(mark) > baseline - 0.3 * xHeight && mark.top > baseline - 0.6 * xHeight) {
     const faintTail = measureHalo(mark, ink, "below") - measureHalo(mark, ink, "above");
     const score = elongation + (5 * (mark.bottom + faintTail - baseline)) / xHeight;
-    return score > MIN_COMMA_SCORE ? "comma" : "period";
+    if (score > MIN_COMMA_SCORE) return "comma";
+    return score < MAX_PERIOD_SCORE ? "period" : "period_or_comma";
   }
   if (height < 0.8 * width && width > 0.35) return "hyphen";
   if (area < MIN_RAISED_MARK_AREA || height > MAX_APOSTROPHE_HEIGHT) return "fragment";

@@ -11,12 +11,20 @@ const STOP = /\.{3}|[.,:;!?]/g;
 const QUOTE = /["'”’]/;
 
 /** Replaces the punctuation around `text` with what the word's ink shows. */
-export function correctPunctuation(text: string, ink: WordInk, model: Language): string {
+export function correctPunctuation(
+  text: string,
+  nextText: string,
+  ink: WordInk,
+  model: Language,
+): string {
   const [, word, punctuation = ""] =
     /^(.*\p{L})(\P{L}*)$/u.exec(correctOpeningQuote(text, ink)) ?? [];
   if (word === undefined || ink.letters.length === 0) return text;
 
-  const shapes = ink.trailingMarks.map((mark) => classifyMark(mark, ink));
+  const continuesSentence = /^\p{Ll}/u.test(nextText);
+  const shapes = ink.trailingMarks.map((mark) =>
+    resolveStop(classifyMark(mark, ink), model, continuesSentence),
+  );
   if (model === "grc" && isElided(word, punctuation, shapes, ink)) {
     return `${word}’${readPunctuation(punctuation, shapes.filter(isStop), ink, model)}`;
   }
@@ -25,6 +33,13 @@ export function correctPunctuation(text: string, ink: WordInk, model: Language):
   const isRaisedDot = model === "grc" && isAccented && shapes.includes("raised_dot");
   if (punctuation.startsWith("-") && !isRaisedDot) return `${word}-`;
   return word + readPunctuation(punctuation, shapes, ink, model);
+}
+
+/** The Latin model seldom errs here, so the ink overrules it only in the middle of a sentence. */
+function resolveStop(shape: MarkShape, model: Language, continuesSentence: boolean): MarkShape {
+  const isOpen = shape === "period_or_comma" || (shape === "comma" && model === "la");
+  if (!isOpen) return shape;
+  return continuesSentence ? "comma" : "period";
 }
 
 function isStop(shape: MarkShape): boolean {
@@ -75,8 +90,9 @@ function readStop(
     }
     return hasTouchingStop(ink) ? recognizedStop : "";
   }
-  const hasTail = model === "grc" && shape === "comma";
-  return hasTail ? recognizedStop.replace(".", ",").replace(":", ";") : recognizedStop;
+  return shape === "comma"
+    ? recognizedStop.replace(/^[.!]$/, ",").replace(":", ";")
+    : recognizedStop;
 }
 
 function readClosingQuote(recognized: string, shapes: MarkShape[]): string {

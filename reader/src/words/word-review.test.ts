@@ -57,3 +57,7 @@ test.each([
 ])("at confidence %i, isDoubtful of a valid word is %s", (confidence, expected) => {
   expect(reviewText("bellum", "la", { confidence })[0].isDoubtful).toBe(expected);
 });
+
+test("marks a Latin word as doubtful when its period precedes a lower-case word", () => {
+  expect(reviewText("tres. quarum", "la")[0].isDoubtful).toBe(true);
+});

@@ -35,7 +35,11 @@ export function reviewWords(
       start + (hasQuotation ? word.text : word.text.replace(CLOSING_QUOTE, "")),
     );
     const bareWord = wholeText.replace(/^\P{L}+|[^\p{L}’]+$/gu, "");
+    // A period in mid-sentence would split it. Greek editions start sentences in lower case.
+    const hasOddPeriod =
+      language === "la" && wholeText.endsWith(".") && /^\p{Ll}/u.test(words[index + 1]?.text ?? "");
     const isDoubtful =
+      hasOddPeriod ||
       word.confidence < MIN_CERTAIN_CONFIDENCE ||
       /[^\p{L}’'-]/u.test(bareWord) ||
       (!wholeText.endsWith("-") && isSuspect(bareWord));
