@@ -126,6 +126,14 @@ test("confirming again after a lost response generates the newer text", async ()
   });
 });
 
+test("confirming again after a lost response succeeds when the passage is already ready", async () => {
+  const input = createDraftInput();
+  const { sentences } = await generateTestPassage(user.api, input);
+  await device.actions.createAndGenerate(input);
+
+  expect(await device.session.repository.readPassage(input.id)).toMatchObject({ sentences });
+});
+
 test("nothing is sent in airplane mode", async () => {
   device.manager.setConditions({ hasNetwork: false, isForeground: true });
   device.network.routeNames = [];

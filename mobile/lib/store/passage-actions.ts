@@ -2,6 +2,7 @@ import {
   ROUTES,
   translationSchema,
   wordCorrectionSchema,
+  type Passage,
   type WordCorrection,
 } from "@chiosa/contract";
 import { ApiError, type Api } from "../services/api";
@@ -75,10 +76,21 @@ export function createPassageActions(options: ActionOptions): PassageActions {
     await enqueueMutation(id, { type: "update", details: detailsSchema.parse(details) });
   }
 
+  function refreshPassage(id: string): Promise<void> {
+    return downloadPassages({ api, store, repository }, [id]);
+  }
+
+  async function readOrDownloadPassage(id: string): Promise<Passage> {
+    const passage =
+      (await repository.readPassage(id)) ??
+      (await refreshPassage(id).then(() => repository.readPassage(id)));
+    if (!passage) throw new ApiError("offline", `Passage ${id} is not stored on this device`);
+    return passage;
+  }
+
   async function editSource(id: string, input: PassageSource): Promise<void> {
     const source = sourceSchema.parse(input);
-    const passage = await repository.readPassage(id);
-    if (!passage) throw new ApiError("offline", `Passage ${id} is not stored on this device`);
+    const passage = await readOrDownloadPassage(id);
     if (passage.sourceText === source.sourceText && passage.language === source.language) return;
     await enqueueMutation(id, { type: "edit_source", source, baseSourceText: passage.sourceText });
   }
@@ -131,7 +143,7 @@ export function createPassageActions(options: ActionOptions): PassageActions {
     editSource,
     attachPhotos,
     deletePassage: (id) => enqueueMutation(id, { type: "delete" }),
-    refreshPassage: (id) => downloadPassages({ api, store, repository }, [id]),
+    refreshPassage,
     async correctWord(passageId, sentenceId, tokenIndex, input) {
       const correction = wordCorrectionSchema.nullable().parse(input);
       await enqueueMutation(passageId, {
