@@ -6,6 +6,7 @@ export { countWordsByLanguage, isItalianLine } from "./italian";
 export { joinLines } from "./join-lines";
 export { isRomanNumeral } from "./latin-abbreviations";
 export { createLookupKey } from "./lookup-key";
+export { MAX_SENTENCE_WORDS, splitPassageSentences } from "./passage-sentences";
 export { createSearchKey } from "./search-key";
 export { splitSentences } from "./split-sentences";
 export { splitWords } from "./split-words";

@@ -75,7 +75,7 @@ function findBoundary(language: Language, gap: Gap): number | null {
   return terminatorOffset + (SENTENCE_TAIL.exec(punctuation)?.[0].length ?? 1);
 }
 
-function createTrimmedSpan(text: string, start: number, end: number): TextSpan {
+export function createTrimmedSpan(text: string, start: number, end: number): TextSpan {
   const withoutLeadingSpace = text.slice(start, end).trimStart();
   const trimmed = withoutLeadingSpace.trimEnd();
   const trimmedStart = end - withoutLeadingSpace.length;

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { LONG_SENTENCE_PASSAGE } from "../../../test/fixtures/long-sentence";
 import { findDroppedSentences } from "./dropped-sentences";
 
 function createPassage({ sentence = {}, ...overrides }) {
@@ -40,5 +41,10 @@ describe("findDroppedSentences", () => {
   it("ignores a sentence that only moved", () => {
     const passage = createPassage({ studyAttempts: [{ sentenceId: "second" }] });
     expect(findDroppedIds(passage, "Galli fugiunt. Nox est.")).toEqual([]);
+  });
+
+  it("ignores the parts of an unchanged sentence that the server cut", () => {
+    const passage = { ...LONG_SENTENCE_PASSAGE, studyAttempts: [{ sentenceId: "sentence-0" }] };
+    expect(findDroppedIds(passage, `${passage.sourceText} Dies venit.`)).toEqual([]);
   });
 });

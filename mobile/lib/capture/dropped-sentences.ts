@@ -1,5 +1,5 @@
 import type { Passage, Sentence } from "@chiosa/contract";
-import { splitSentences } from "@chiosa/grammar";
+import { splitPassageSentences } from "@chiosa/grammar";
 
 type Source = Pick<Passage, "language" | "sourceText">;
 
@@ -15,7 +15,9 @@ function hasStudentWork(passage: Passage, sentence: Sentence): boolean {
 
 /** The sentences with attempts, chats or corrections that changing the source to `source` deletes. */
 export function findDroppedSentences(passage: Passage, source: Source): Sentence[] {
-  const unmatchedTexts = splitSentences(source.language, source.sourceText).map(({ text }) => text);
+  const unmatchedTexts = splitPassageSentences(source.language, source.sourceText).map(
+    ({ text }) => text,
+  );
   const droppedSentences: Sentence[] = [];
   for (const sentence of passage.sentences) {
     const index = unmatchedTexts.indexOf(sentence.original);

@@ -1,5 +1,5 @@
 import type { GenerationProgress, Passage } from "@chiosa/contract";
-import { splitSentences } from "@chiosa/grammar";
+import { splitPassageSentences } from "@chiosa/grammar";
 
 /** True once the passage has been ready, also while it regenerates or after that fails. */
 export function hasAnalysis(passage: Passage): boolean {
@@ -10,7 +10,7 @@ export function hasAnalysis(passage: Passage): boolean {
 export function getUntranslatedText(passage: Passage): string {
   if (hasAnalysis(passage)) return "";
   const { language, sourceText, sentences } = passage;
-  const nextSentence = splitSentences(language, sourceText)[sentences.length];
+  const nextSentence = splitPassageSentences(language, sourceText)[sentences.length];
   return nextSentence ? sourceText.slice(nextSentence.start) : "";
 }
 

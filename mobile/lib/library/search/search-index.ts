@@ -1,5 +1,5 @@
 import type { Passage, Sentence } from "@chiosa/contract";
-import { createLookupKey, createSearchKey, splitSentences } from "@chiosa/grammar";
+import { createLookupKey, createSearchKey, splitPassageSentences } from "@chiosa/grammar";
 import { groupBy } from "../group-by";
 import { defineIndex } from "../passage-index";
 
@@ -55,7 +55,7 @@ function groupWordsByInitial(lines: SearchLine[]): Record<string, string> {
 }
 
 export function buildSearchDocument({ language, sourceText, sentences }: Passage): SearchDocument {
-  const untranslatedSentences = splitSentences(language, sourceText)
+  const untranslatedSentences = splitPassageSentences(language, sourceText)
     .filter(({ text }) => !sentences.some(({ original }) => original === text))
     .map(({ text }) => ({
       original: text,

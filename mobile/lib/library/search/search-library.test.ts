@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { buildDocuments, LIBRARY_ENTRIES } from "../../../../test/fixtures/library";
+import { LONG_SENTENCE_PASSAGE } from "../../../../test/fixtures/long-sentence";
 import { createExcerpt } from "./excerpt";
 import { buildSearchDocument } from "./search-index";
 import { findLineMatch, searchLibrary, splitQuery } from "./search-library";
@@ -58,4 +59,9 @@ test("an excerpt starts shortly before a late match", () => {
   expect(findResults("eludet")).toMatchObject([
     { text: "…nostra, quam diu etiam furor iste tuus nos eludet?" },
   ]);
+});
+
+test("a sentence that the server cut is indexed only by its parts", () => {
+  const { lines } = buildSearchDocument(LONG_SENTENCE_PASSAGE);
+  expect(lines).toHaveLength(LONG_SENTENCE_PASSAGE.sentences.length);
 });

@@ -1,11 +1,11 @@
 import { once } from "node:events";
 import { LIMITS, sentenceAnalysisSchema } from "@chiosa/contract";
+import { MAX_SENTENCE_WORDS } from "@chiosa/grammar";
 import { describe, expect, it, vi } from "vitest";
 import { SAMPLE_TEXTS } from "../../../../dev/samples";
 import { runPipeline } from "../../../../test/support/pipeline-run";
 import { ModelError, type ModelRequest } from "../../model/model";
 import { buildVocabulary } from "./build-vocabulary";
-import { MAX_SENTENCE_WORDS } from "./split-passage";
 
 const [NEPOS, CAESAR] = SAMPLE_TEXTS;
 const SENTENCE = { sourceText: "In propinquis urbi montibus moratus est." };
