@@ -35,6 +35,21 @@ test("a passage is deleted from its menu after a confirmation", async () => {
   expect(await screen.findByText("Nessuna versione: fotografa la prima")).toBeOnTheScreen();
 });
 
+test("a refused edit shows the server's reason and the typed text", async () => {
+  await renderApp({
+    passages: [LATIN_PASSAGE],
+    api: { updatePassage: () => Promise.reject(new ApiError("not_found", "Versione non trovata")) },
+  });
+  fireEvent.press(await screen.findByRole("button", { name: "Opzioni di Un aiuto inatteso" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Rinomina" }));
+  fireEvent.changeText(await screen.findByLabelText("Titolo"), "Il mio titolo");
+  fireEvent.press(screen.getByRole("button", { name: "Salva" }));
+  fireEvent.press(await screen.findByRole("button", { name: "1 modifica non salvata" }));
+
+  expect(await screen.findByText("Versione non trovata")).toBeOnTheScreen();
+  expect(screen.getByText("Il mio titolo, Cesare")).toBeOnTheScreen();
+});
+
 test("the export is refused while a passage is not downloaded", async () => {
   const { services } = await renderApp({
     api: {

@@ -20,6 +20,7 @@ import { getSearchIndex } from "./search/search-index";
 import { splitQuery } from "./search/search-library";
 import { SearchResults } from "./search/search-results";
 import { useIndexDocuments } from "./use-index-documents";
+import { useLearningIndexPrebuild } from "./use-learning-index-prebuild";
 import { useLibraryExport } from "./use-library-export";
 
 const INITIAL_CRITERIA: ListCriteria = { query: "", filters: {}, order: "newest" };
@@ -31,6 +32,7 @@ export function LibraryScreen(): ReactNode {
   const { exportLibrary, isExporting } = useLibraryExport();
   const entries = useUserSelector(selectEntries);
   const documents = useIndexDocuments(getSearchIndex);
+  useLearningIndexPrebuild();
   const [criteria, setCriteria] = useState(INITIAL_CRITERIA);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
 
