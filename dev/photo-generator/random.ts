@@ -1,3 +1,5 @@
+import { getElement } from "@chiosa/grammar/collections";
+
 export type Random = {
   getNumber: (minimum: number, maximum: number) => number;
   getBoolean: (probability: number) => boolean;
@@ -16,10 +18,6 @@ export function createRandom(seed: number): Random {
   return {
     getNumber,
     getBoolean: (probability) => getNumber(0, 1) < probability,
-    pickItem(items) {
-      const item = items[Math.floor(getNumber(0, items.length))];
-      if (item === undefined) throw new Error("items must not be empty");
-      return item;
-    },
+    pickItem: (items) => getElement(items, Math.floor(getNumber(0, items.length))),
   };
 }

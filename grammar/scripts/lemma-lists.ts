@@ -1,12 +1,9 @@
 // Model-written lists of what Whitaker's records leave unmarked.
-
-function parseLemmas(text: string): Set<string> {
-  return new Set(text.trim().split(/\s+/));
-}
+import { createWordSet } from "../src/text/characters";
 
 /** Archaic or late byforms that he ranks with the usual word, by part of speech. */
-export const BYFORM_LEMMAS: Record<string, Set<string>> = {
-  verb: parseLemmas(`
+export const BYFORM_LEMMAS: Record<string, ReadonlySet<string>> = {
+  verb: createWordSet(`
     adolor adorio aemulo aestumo affector affundor alienor amplexo anteo antideo antisto arbitro
     arcersio arcessio arco arcto aspargo aucupo auguro ausculor bellor blandio caeno capisso capso
     circuago circumplecto circumsideo claudeo cludo coarcto coeno coherceo comito commuro conquaero
@@ -15,18 +12,18 @@ export const BYFORM_LEMMAS: Record<string, Set<string>> = {
     partio poenio poenior poeniteo populo praedo praehendo praendo prebeo proco punior refulgo
     remunero repperio reverto sepio similo subvento suffrago torto trafero trusito truso tumultuo
     tuor tuto venero vigesco vivesco`),
-  noun: parseLemmas(`
+  noun: createWordSet(`
     Alpis Gigans Iovis Penas aecor aecum aevitas arbiterium arcs arquus articlus artufex asta
     auraculum caesna caetus carnis carta cauitio chors circlus clostrum cluens clustrum coda colos
     cors extremi faux femen fericulum feria fidis gruis itiner iuger kadamitas kalumnia kaput kardo
     labos lact lacte lecti locum optimas pane plebes prex procer relicum relicuum scola suptilitas
     vatis viscer`),
-  adj: parseLemmas(`
+  adj: createWordSet(`
     aecus aeviternus anticus anticuus anus ardus caeterus caldus caputalis citer clusus complus
     compostus exter fraglans iens infer karus maxumus necessis pessumus plerus polus proxumus relicus
     relicuus rutundus suptilis veter`),
-  adv: parseLemmas("adhoc anteida antidea coque maxume quom quorsom quosum"),
-  num: parseLemmas("bes quinctus vigensumus"),
+  adv: createWordSet("adhoc anteida antidea coque maxume quom quorsom quosum"),
+  num: createWordSet("bes quinctus vigensumus"),
 };
 
 /** Verbs with no personal passive in prose. */
@@ -68,13 +65,13 @@ export const TRANSITIVE_WITHOUT_SUPINE =
   /(disco|posco|nosco|compesco|timesco|timeo|^arceo|urgu?eo|sorbeo|cieo)$/;
 
 /** Singularia tantum. */
-export const SINGULAR_NOUNS = parseLemmas(`
+export const SINGULAR_NOUNS = createWordSet(`
   aurum argentum ferrum plumbum triticum sanguis lac ver plebs proles indoles suboles pueritia
   adulescentia adolescentia iuventus iuventa senectus pietas prudentia sapientia iustitia eloquentia
   clementia paupertas fames salus tellus letum supellex`);
 
 /** Common adjectives that have both regular degrees. */
-export const COMPARABLE_ADJECTIVES = parseLemmas(`
+export const COMPARABLE_ADJECTIVES = createWordSet(`
   celsus clemens elegans exiguus facundus familiaris ferox fidus generosus grandis ignotus improbus
   impotens inanis incertus ingratus iniustus innocens largus liberalis loquax mendax modestus niger
   nitidus parcus pertinax piger placidus praeclarus pravus probus profundus pudicus pugnax rapax

@@ -35,3 +35,13 @@ export function areFeaturesCompatible(first: Features, second: Features): boolea
       first[name] === undefined || second[name] === undefined || first[name] === second[name],
   );
 }
+
+/** Orders by each of `names` in turn, with the values in the order of a school grammar. */
+export function compareFeatures(first: Features, second: Features, names: FeatureName[]): number {
+  for (const name of names) {
+    const order: readonly (string | undefined)[] = FEATURE_VALUES[name];
+    const difference = order.indexOf(first[name]) - order.indexOf(second[name]);
+    if (difference !== 0) return difference;
+  }
+  return 0;
+}

@@ -1,5 +1,6 @@
 // The laws of the accent, on decomposed words (see spelling.ts). An unmarked α, ι or υ is short.
-import { ACUTE, BREVE, CIRCUMFLEX, IOTA_SUBSCRIPT, MACRON, NUCLEUS_SOURCE } from "./spelling";
+import { ACUTE, BREVE, CIRCUMFLEX, IOTA_SUBSCRIPT, MACRON } from "../text/diacritics";
+import { NUCLEUS_SOURCE } from "./spelling";
 
 const NUCLEI = new RegExp(`${NUCLEUS_SOURCE}[^α-ω]*`, "g");
 

@@ -1,6 +1,7 @@
 // The entries that a claim's lemma stands for: from the lexicon, its paradigm, or a guess.
 import { memoizeBounded } from "../bounded-cache";
 import type { PartOfSpeech } from "../codes";
+import { ACUTE } from "../text/diacritics";
 import { createLookupKey } from "../text/lookup-key";
 import type { Inflection, Lexeme, WordClaim } from "../types";
 import { addAccentMark, countSyllables, getAccentPosition, removeAccent } from "./accent";
@@ -12,7 +13,7 @@ import { guessAdjectiveInflections, guessNounInflections } from "./paradigm/gues
 import { guessVerbInflections } from "./paradigm/guess-verb";
 import { parseModelParadigm } from "./paradigm/model-paradigm";
 import { searchLexicon } from "./readings";
-import { ACUTE, decompose, dropLetters, getLetters } from "./spelling";
+import { decompose, dropLetters, getLetters } from "./spelling";
 import { createWordKey } from "./word-key";
 
 /** Grammars draw the lines within each group differently, so any label of it is accepted. */

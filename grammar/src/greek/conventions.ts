@@ -1,8 +1,9 @@
 // Where grammars and dictionaries differ, a claim that follows another one is left unchecked.
 import type { Features } from "../codes";
+import { ACUTE } from "../text/diacritics";
 import type { WordClaim } from "../types";
 import type { Match } from "./entry";
-import { ACUTE, getLetters } from "./spelling";
+import { getLetters } from "./spelling";
 import { createWordKey } from "./word-key";
 
 /** The words of each group supply each other's missing tenses, degrees or cases. */

@@ -1,13 +1,13 @@
 import { memoizeBounded } from "../bounded-cache";
-import { createLookupKey } from "../text/lookup-key";
+import { ACUTE } from "../text/diacritics";
+import { createLookupKey, ELISION_MARK } from "../text/lookup-key";
 import { countSyllables, getAccentPosition, hasAccent, removeAccent } from "./accent";
-import { ACUTE, compose, decompose, getLetters } from "./spelling";
+import { compose, decompose, getLetters } from "./spelling";
 import { foldSpelling } from "./word-key";
 
 /** One word that a surface may stand for. `key` is as `createWordKey` gives it. */
 export type Spelling = { key: string; letters: string; fullForm?: string };
 
-const ELISION_MARK = "’";
 const ELIDED_VOWELS = ["α", "ε", "ο", "ι", "αι"];
 
 function createSpelling(word: string, fullForm?: string): Spelling {

@@ -1,4 +1,5 @@
 import type { Features } from "../codes";
+import { appendToGroup } from "../collections";
 import type { Inflection, Lexeme } from "../types";
 import { getAccentPosition, listNuclei } from "./accent";
 import type { Spelling } from "./elision";
@@ -45,7 +46,7 @@ function indexEndings(endings: Ending[]): Map<string, Ending[]> {
   let index = indexByEndings.get(endings);
   if (index === undefined) {
     index = new Map();
-    for (const ending of endings) appendToIndex(index, getLetters(ending.text), ending);
+    for (const ending of endings) appendToGroup(index, getLetters(ending.text), ending);
     indexByEndings.set(endings, index);
   }
   return index;
@@ -69,12 +70,6 @@ export function createEntry(lexeme: Lexeme, inflection: Inflection, aliases: str
 function findEndings({ series, letters, endingsByLetters }: IndexedSeries, word: string): Ending[] {
   if (endingsByLetters === undefined) return word === letters ? series.endings : [];
   return endingsByLetters.get(word.slice(letters.length)) ?? [];
-}
-
-export function appendToIndex<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
-  const values = index.get(key);
-  if (values === undefined) index.set(key, [value]);
-  else if (values.at(-1) !== value) values.push(value);
 }
 
 /** An enclitic has an acute on its ultima or none, depending on its neighbors. */
@@ -119,7 +114,7 @@ export function matchEntry(entry: Entry, spelling: Spelling): Match[] {
 }
 
 export function addToStemIndex(index: StemIndex, entry: Entry): void {
-  for (const stem of entry.stems) appendToIndex(index, stem.letters, { entry, stem });
+  for (const stem of entry.stems) appendToGroup(index, stem.letters, { entry, stem });
 }
 
 /** Every cell in `index` that has the letters of `spelling`. */

@@ -1,4 +1,5 @@
 import { FEATURE_NAMES, type Features } from "../codes";
+import { ACUTE, CIRCUMFLEX } from "../text/diacritics";
 import {
   addAccentMark,
   adjustAccent,
@@ -10,7 +11,7 @@ import {
   removeAccent,
 } from "./accent";
 import type { Ending } from "./ending-table";
-import { ACUTE, CIRCUMFLEX, joinParts } from "./spelling";
+import { joinParts } from "./spelling";
 
 /** Where the accent goes when the ending has none. */
 type AccentRule =

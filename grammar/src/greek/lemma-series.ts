@@ -1,4 +1,5 @@
 import { FEATURE_VALUES, type Features } from "../codes";
+import { ACUTE, CIRCUMFLEX } from "../text/diacritics";
 import type { Inflection } from "../types";
 import { addAccentMark, countSyllables, getAccentPosition } from "./accent";
 import { type Ending, expandRowKey, getEndings, parseRow } from "./ending-table";
@@ -7,7 +8,6 @@ import { PRONOUN_TABLES } from "./endings/pronouns";
 import { buildForm, createWholeFormSeries, type FormSeries, getCellFeatures } from "./form-series";
 import { buildNominalSeries, isNominalPatternId } from "./nominal-series";
 import { parsePrefixSplit } from "./prefixes";
-import { ACUTE, CIRCUMFLEX } from "./spelling";
 import { buildVerbSeries, createIrregularVerbSeries } from "./verb-series";
 
 // Besides stems and principal parts, `Inflection.stems` holds rows of whole forms: "=voc sg"

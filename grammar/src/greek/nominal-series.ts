@@ -1,4 +1,5 @@
 import type { Features } from "../codes";
+import { ACUTE } from "../text/diacritics";
 import type { Inflection } from "../types";
 import { addAccentMark, countSyllables, removeAccent } from "./accent";
 import { type EndingTable, expandRowKey, getEndings, parseVariants } from "./ending-table";
@@ -6,7 +7,7 @@ import * as adjectives from "./endings/adjectives";
 import * as nouns from "./endings/nouns";
 import * as pronouns from "./endings/pronouns";
 import type { FormSeries } from "./form-series";
-import { ACUTE, decompose, dropLetters } from "./spelling";
+import { decompose, dropLetters } from "./spelling";
 
 /** The tables of a pattern, keyed by the features that each adds to its cells. */
 type NominalPattern = Record<string, EndingTable>;

@@ -1,4 +1,5 @@
 // Which conjugation each principal part follows, told from its ending.
+import { CIRCUMFLEX } from "../text/diacritics";
 import { removeAccent } from "./accent";
 import { type EndingTable, parseVariants } from "./ending-table";
 import * as aorists from "./endings/aorists";
@@ -6,7 +7,7 @@ import * as perfects from "./endings/perfects";
 import * as presents from "./endings/presents";
 import type { Conjugation } from "./endings/presents";
 import { detachPrefixes, type PrefixSplit } from "./prefixes";
-import { CIRCUMFLEX, decompose, dropLetters, getLetters } from "./spelling";
+import { decompose, dropLetters, getLetters } from "./spelling";
 
 /** `pattern` is tested on bare letters, and its first group captures the ending. */
 type PartRule = readonly [pattern: RegExp, conjugation: Conjugation];

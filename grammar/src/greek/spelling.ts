@@ -1,14 +1,6 @@
 // Inflection works on a decomposed spelling: lower case, NFD, σ for ς, no smooth breathing, and a
 // leading "h" for the rough one, so that an augment or a prefix never has to move a breathing.
-
-export const ACUTE = "\u0301";
-export const CIRCUMFLEX = "\u0342";
-export const MACRON = "\u0304";
-export const BREVE = "\u0306";
-export const IOTA_SUBSCRIPT = "\u0345";
-export const SMOOTH_BREATHING = "\u0313";
-export const ROUGH_BREATHING = "\u0314";
-const DIAERESIS = "\u0308";
+import { ACUTE, DIAERESIS, ROUGH_BREATHING, SMOOTH_BREATHING } from "../text/diacritics";
 
 /** Regular expression source for the letters of one vowel or diphthong. */
 export const NUCLEUS_SOURCE = "(?:[αεου]ι(?!\u0308)|[αεηο]υ(?!\u0308)|[αεηιουω])";

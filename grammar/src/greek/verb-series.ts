@@ -1,4 +1,5 @@
 import type { Features, FeatureValue } from "../codes";
+import { ACUTE, IOTA_SUBSCRIPT } from "../text/diacritics";
 import type { Inflection } from "../types";
 import { getAccentPosition, hasAccent, removeAccent } from "./accent";
 import { listAugmentedStems, removeAugment } from "./augment";
@@ -18,7 +19,7 @@ import {
   selectFutureRule,
   SIGMATIC_FUTURE,
 } from "./principal-parts";
-import { ACUTE, decompose, dropLetters, IOTA_SUBSCRIPT } from "./spelling";
+import { decompose, dropLetters } from "./spelling";
 
 type Tense = FeatureValue<"tense">;
 

@@ -1,3 +1,4 @@
+import { appendToGroup } from "../collections";
 import { createLookupKey } from "../text/lookup-key";
 import type { Lexeme } from "../types";
 import { defineCell, type Ending, type EndingTable } from "./endings/ending-table";
@@ -16,17 +17,11 @@ const NO_ENDING = defineCell("", "-");
 
 const endingIndexes = new WeakMap<EndingTable, Map<string, Ending[]>>();
 
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
-}
-
 function getEndingIndex(table: EndingTable): Map<string, Ending[]> {
   let index = endingIndexes.get(table);
   if (!index) {
     index = new Map();
-    for (const ending of table()) appendValue(index, createLookupKey("la", ending.text), ending);
+    for (const ending of table()) appendToGroup(index, createLookupKey("la", ending.text), ending);
     endingIndexes.set(table, index);
   }
   return index;
@@ -50,12 +45,12 @@ function indexStems(entries: Entry[]): Map<string, IndexedStem[]> {
     for (const stem of listLexemeStems(entry.lexeme)) {
       const endings = getEndingIndex(stem.table);
       if (stem.text) {
-        appendValue(index, createSpellingKey(stem.text), { entry, stem, endings });
+        appendToGroup(index, createSpellingKey(stem.text), { entry, stem, endings });
         continue;
       }
       // Whole forms (est, cuius) get a key each, or every look-up would try all their tables.
       for (const [form, formEndings] of endings) {
-        appendValue(index, form, { entry, stem, endings: new Map([["", formEndings]]) });
+        appendToGroup(index, form, { entry, stem, endings: new Map([["", formEndings]]) });
       }
     }
   }

@@ -1,4 +1,5 @@
-import { FEATURE_VALUES, type FeatureName, type Features } from "../codes";
+import type { FeatureName } from "../codes";
+import { compareFeatures } from "../tags";
 import { createLookupKey } from "../text";
 import type { InflectedForm, Inflection } from "../types";
 import { PATTERNS } from "./patterns";
@@ -22,13 +23,6 @@ const TRAIT_TERMS: Record<string, string> = {
   impersonal: "impersonale",
   plural: "solo plurale",
 };
-
-function compareFeatures(first: Features, second: Features): number {
-  const name = TABLE_ORDER.find((candidate) => first[candidate] !== second[candidate]);
-  if (!name) return 0;
-  const values: readonly (string | undefined)[] = FEATURE_VALUES[name];
-  return values.indexOf(first[name]) - values.indexOf(second[name]);
-}
 
 function listForms(inflection: Inflection, { isRare }: { isRare: boolean }): InflectedForm[] {
   return listStems(inflection).flatMap((stem) =>
@@ -74,7 +68,9 @@ function listAttestedForms(
 export function inflectLatin(inflection: Inflection, attestedForm?: string): InflectedForm[] {
   const forms = listForms(inflection, { isRare: false });
   if (attestedForm) forms.push(...listAttestedForms(inflection, forms, attestedForm));
-  return forms.sort((first, second) => compareFeatures(first.features, second.features));
+  return forms.sort((first, second) =>
+    compareFeatures(first.features, second.features, TABLE_ORDER),
+  );
 }
 
 export function describeLatinInflection({ pattern, traits }: Inflection): string | undefined {

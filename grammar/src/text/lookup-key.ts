@@ -1,5 +1,6 @@
 import type { Language } from "../codes";
 import { APOSTROPHES } from "./characters";
+import { ACUTE, CIRCUMFLEX, IOTA_SUBSCRIPT, ROUGH_BREATHING, SMOOTH_BREATHING } from "./diacritics";
 
 /** Returns a function that replaces each character of `sources` with its peer in `targets`. */
 function createCharacterMapper(sources: string, targets: string): (text: string) => string {
@@ -18,12 +19,7 @@ const replaceGreekLookAlikes = createCharacterMapper(
   "ΑΒΕΖΗΙΚΜΝΟΡΤΥΧ" + "αιικνορυχσ" + "ΑΒΕΚΜΗΟΡΤΧακορσχ" + "Δ",
 );
 
-const SMOOTH_BREATHING = "\u0313";
-const ROUGH_BREATHING = "\u0314";
-const ACUTE = "\u0301";
-const CIRCUMFLEX = "\u0342";
-const IOTA_SUBSCRIPT = "\u0345";
-const ELISION_MARK = "\u2019";
+export const ELISION_MARK = "\u2019";
 
 const TRAILING_APOSTROPHE = new RegExp(`[${APOSTROPHES}]$`);
 const APHAERESIS_MARK = new RegExp(`^[${APOSTROPHES}](?=[βγδζθκλμνξπσςτφχψ])`);

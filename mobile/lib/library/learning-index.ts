@@ -1,6 +1,6 @@
 import type { Passage, StudyAttempt, Token } from "@chiosa/contract";
 import { createLookupKey, type ConstructionType, type Language } from "@chiosa/grammar";
-import { groupBy } from "./group-by";
+import { groupBy } from "@chiosa/grammar/collections";
 import { defineIndex } from "./passage-index";
 
 /** One meaning of a lemma in one passage. A tuple, since a library holds about 100,000 of them. */

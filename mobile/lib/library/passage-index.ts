@@ -1,10 +1,10 @@
 import { applyCorrections, type Passage } from "@chiosa/contract";
+import { groupBy } from "@chiosa/grammar/collections";
 import type { CatalogEntry } from "../store/catalog-entry";
 import { selectEntries } from "../store/selectors";
 import { getIndexShardKey, type IndexName } from "../store/storage-keys";
 import { createTaskQueue } from "../store/task-queue";
 import type { UserSession } from "../store/user-session";
-import { groupBy } from "./group-by";
 
 /** An index holds one small document for each passage, so that no screen reads them all. */
 export type IndexDefinition<Document> = {

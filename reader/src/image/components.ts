@@ -1,3 +1,4 @@
+import { groupBy } from "@chiosa/grammar/collections";
 import { getSum } from "../statistics";
 import { getEnclosingBounds, getWidth, type Bounds } from "./bounds";
 import { WHITE, type GrayImage } from "./gray-image";
@@ -17,13 +18,7 @@ export function findComponents(image: GrayImage, threshold: number): Component[]
   const rows = Array.from({ length: image.height }, (_, y) => findRuns(image, y, threshold));
   rows.forEach((row, y) => connectRuns(rows[y - 1] ?? [], row));
 
-  const runsByRoot = new Map<Run, Run[]>();
-  for (const run of rows.flat()) {
-    const root = findRoot(run);
-    const runs = runsByRoot.get(root);
-    if (runs) runs.push(run);
-    else runsByRoot.set(root, [run]);
-  }
+  const runsByRoot = groupBy(rows.flat(), findRoot);
   return [...runsByRoot.values()].map((runs) => {
     const { left, top, right, bottom } = getEnclosingBounds(runs);
     return { left, top, right, bottom, area: getSum(runs.map(getWidth)), runs };

@@ -1,5 +1,5 @@
 // Checks the letters that the Greek model confuses against their ink.
-import { removeDiacritics } from "@chiosa/grammar";
+import { ACUTE, GRAVE, removeDiacritics, ROUGH_BREATHING, SMOOTH_BREATHING } from "@chiosa/grammar";
 import {
   getCenterX,
   getEnclosingBounds,
@@ -12,7 +12,7 @@ import { cropImage } from "../image/gray-image";
 import { FAINT_INK_THRESHOLD } from "../recognition/line-image";
 import { estimateTextWidth } from "../recognition/word-alignment";
 import { findBest, getSum } from "../statistics";
-import { ACCENT, ACUTE, GRAVE, ROUGH, SMOOTH } from "./greek-spelling";
+import { ACCENT } from "./greek-spelling";
 import type { WordInk } from "./word-ink";
 
 // In x-heights.
@@ -76,10 +76,13 @@ function readDiacritics(vowel: string, { diacritics, xHeight }: WordInk): string
   const [breathing, accent, ...otherMarks] = diacritics;
   if (!breathing || otherMarks.length > 0 || getWidth(breathing) > MAX_BREATHING_WIDTH * xHeight)
     return null;
-  if (!accent) return "ἣἢὃ".includes(vowel) ? ROUGH : null;
+  if (!accent) return "ἣἢὃ".includes(vowel) ? ROUGH_BREATHING : null;
   if (getCenterX(accent) < breathing.right) return null;
   // A smooth breathing ends in a tail to the left, as an acute accent does.
-  return (turnsLeft(breathing) ? SMOOTH : ROUGH) + (turnsLeft(accent) ? ACUTE : GRAVE);
+  return (
+    (turnsLeft(breathing) ? SMOOTH_BREATHING : ROUGH_BREATHING) +
+    (turnsLeft(accent) ? ACUTE : GRAVE)
+  );
 }
 
 /** Whether the bottom of `mark` lies to the left of its middle. */

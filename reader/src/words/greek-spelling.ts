@@ -1,14 +1,15 @@
 // Each rule rewrites only a spelling that no Greek word has, into the one that it can stand for.
-
-export const GRAVE = "\u0300";
-export const ACUTE = "\u0301";
-export const SMOOTH = "\u0313";
-export const ROUGH = "\u0314";
-const CIRCUMFLEX = "\u0342";
-const IOTA_SUBSCRIPT = "\u0345";
+import {
+  ACUTE,
+  CIRCUMFLEX,
+  GRAVE,
+  IOTA_SUBSCRIPT,
+  ROUGH_BREATHING,
+  SMOOTH_BREATHING,
+} from "@chiosa/grammar";
 
 export const ACCENT = `(?:${GRAVE}|${ACUTE}|${CIRCUMFLEX})`;
-const BREATHING = `(?:${SMOOTH}|${ROUGH})`;
+const BREATHING = `(?:${SMOOTH_BREATHING}|${ROUGH_BREATHING})`;
 const VOWEL = "[αεηιουω]";
 const WORD_START = String.raw`(?<![\p{L}\p{M}])`;
 
@@ -23,16 +24,16 @@ const RULES: Rule[] = [
   [String.raw`([θφχ])\1`, "$1"],
   // It also reads the breathing before a capital as an apostrophe, besides or instead.
   [`${WORD_START}’(?=[ΑΕΗΙΟΥΩΡ]${BREATHING})`, ""],
-  [String.raw`${WORD_START}’([ΑΕΗΙΟΩ])(?![ιυ]${BREATHING})(?=\p{Ll})`, `$1${SMOOTH}`],
-  [String.raw`${WORD_START}’?([ΥΡ])(?!ι${BREATHING})(?=\p{Ll})`, `$1${ROUGH}`],
+  [String.raw`${WORD_START}’([ΑΕΗΙΟΩ])(?![ιυ]${BREATHING})(?=\p{Ll})`, `$1${SMOOTH_BREATHING}`],
+  [String.raw`${WORD_START}’?([ΥΡ])(?!ι${BREATHING})(?=\p{Ll})`, `$1${ROUGH_BREATHING}`],
   // Its alphabet lacks ᾠ and ᾤ, for which it writes φ or ᾧ.
   [
-    `${WORD_START}(?:φ(?=[δζκμχ]|η${ACUTE}?θη|ο${ACUTE}μ)|ω${ROUGH}${CIRCUMFLEX}${IOTA_SUBSCRIPT})(?=[δζηκμχο].*${ACCENT})`,
-    `ω${SMOOTH}${IOTA_SUBSCRIPT}`,
+    `${WORD_START}(?:φ(?=[δζκμχ]|η${ACUTE}?θη|ο${ACUTE}μ)|ω${ROUGH_BREATHING}${CIRCUMFLEX}${IOTA_SUBSCRIPT})(?=[δζηκμχο].*${ACCENT})`,
+    `ω${SMOOTH_BREATHING}${IOTA_SUBSCRIPT}`,
   ],
   [
-    `${WORD_START}(?:φ(?=[δζκμχ])|ω${ROUGH}${CIRCUMFLEX}${IOTA_SUBSCRIPT}(?=[δεζκμοχ]))`,
-    `ω${SMOOTH}${ACUTE}${IOTA_SUBSCRIPT}`,
+    `${WORD_START}(?:φ(?=[δζκμχ])|ω${ROUGH_BREATHING}${CIRCUMFLEX}${IOTA_SUBSCRIPT}(?=[δεζκμοχ]))`,
+    `ω${SMOOTH_BREATHING}${ACUTE}${IOTA_SUBSCRIPT}`,
   ],
 ];
 
@@ -53,7 +54,7 @@ const MISSPELLING = new RegExp(
     `${ACCENT}.*(?:${GRAVE}|${CIRCUMFLEX}|${ACUTE}.*${VOWEL})`,
     // A final sigma inside the word, or a consonant that cannot end one.
     "ς.",
-    `(?<!^ου${SMOOTH}|^ε${SMOOTH})[βγδζθκλμπστφχ]$`,
+    `(?<!^ου${SMOOTH_BREATHING}|^ε${SMOOTH_BREATHING})[βγδζθκλμπστφχ]$`,
   ].join("|"),
   "u",
 );

@@ -1,10 +1,10 @@
 import { memoizeBounded } from "../../bounded-cache";
+import { appendToGroup } from "../../collections";
 import type { Lexeme } from "../../types";
 import { removeAccent } from "../accent";
 import type { Spelling } from "../elision";
 import {
   addToStemIndex,
-  appendToIndex,
   createEntry,
   type Entry,
   type Match,
@@ -48,8 +48,8 @@ function createUnaccentedKey(lemma: string): string {
 
 const BASE_VERBS_BY_LEMMA = new Map<string, Entry[]>();
 for (const verb of listEntries().filter(isBaseVerb)) {
-  for (const lemma of [verb.lexeme.lemma, ...verb.aliases]) {
-    appendToIndex(BASE_VERBS_BY_LEMMA, createUnaccentedKey(lemma), verb);
+  for (const key of new Set([verb.lexeme.lemma, ...verb.aliases].map(createUnaccentedKey))) {
+    appendToGroup(BASE_VERBS_BY_LEMMA, key, verb);
   }
 }
 

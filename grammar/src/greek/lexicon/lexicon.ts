@@ -1,8 +1,8 @@
+import { appendToGroup } from "../../collections";
 import type { Lexeme } from "../../types";
 import type { Spelling } from "../elision";
 import {
   addToStemIndex,
-  appendToIndex,
   createEntry,
   type Entry,
   type Match,
@@ -61,8 +61,8 @@ function buildLexicon(): Lexicon {
   };
   const addEntry = (entry: Entry): void => {
     lexicon.ranks.set(entry, lexicon.ranks.size);
-    for (const lemma of [entry.lexeme.lemma, ...entry.aliases]) {
-      appendToIndex(lexicon.entriesByLemma, createWordKey(lemma), entry);
+    for (const key of new Set([entry.lexeme.lemma, ...entry.aliases].map(createWordKey))) {
+      appendToGroup(lexicon.entriesByLemma, key, entry);
     }
     addToStemIndex(lexicon.stemIndex, entry);
   };

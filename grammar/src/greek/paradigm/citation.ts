@@ -1,5 +1,6 @@
 // The parts that noun and adjective citations share. Words are decomposed (see ../spelling.ts).
 import type { FeatureValue } from "../../codes";
+import { MACRON } from "../../text/diacritics";
 import {
   adjustAccent,
   countSyllables,
@@ -7,7 +8,7 @@ import {
   hasAccent,
   removeAccent,
 } from "../accent";
-import { compose, decompose, dropLetters, getLetters, MACRON, NUCLEUS_SOURCE } from "../spelling";
+import { compose, decompose, dropLetters, getLetters, NUCLEUS_SOURCE } from "../spelling";
 
 export type Gender = FeatureValue<"gender">;
 

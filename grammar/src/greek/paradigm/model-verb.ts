@@ -1,9 +1,10 @@
 // A model writes a verb's paradigm in many ways. This reduces them to the lexicon's notation.
+import { ACUTE, BREVE, MACRON } from "../../text/diacritics";
 import type { Inflection } from "../../types";
 import { hasAccent, removeAccent } from "../accent";
 import { listAugmentedStems } from "../augment";
 import { attachPrefixes, parsePrefixSplit } from "../prefixes";
-import { ACUTE, BREVE, compose, decompose, getLetters, MACRON } from "../spelling";
+import { compose, decompose, getLetters } from "../spelling";
 import { listPresentSplits, parseVerbParadigm } from "./verb-paradigm";
 
 /** A remark, or an abbreviated part (-ήσω), which does not show its augment. */

@@ -1,7 +1,8 @@
+import { ACUTE, CIRCUMFLEX } from "../../text/diacritics";
 import type { Inflection } from "../../types";
 import { addAccentMark, countSyllables, getAccentPosition, hasAccent } from "../accent";
 import { type NominalPatternId, retractStemAccent } from "../nominal-series";
-import { ACUTE, CIRCUMFLEX, compose, dropLetters, getLetters } from "../spelling";
+import { compose, dropLetters, getLetters } from "../spelling";
 import {
   buildAccusativeInNu,
   buildDativePlural,

@@ -1,3 +1,4 @@
+import { CIRCUMFLEX } from "../../text/diacritics";
 import type { Inflection } from "../../types";
 import { listNuclei, removeAccent } from "../accent";
 import { listAugmentedStems, listReduplicatedStems } from "../augment";
@@ -10,7 +11,7 @@ import {
   type PrefixSplit,
 } from "../prefixes";
 import { findPresentPattern } from "../principal-parts";
-import { CIRCUMFLEX, decompose, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
+import { decompose, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
 
 /** The keys of `Inflection.stems` that a citation shows, in school order. */
 export const PART_NAMES = [

@@ -1,3 +1,13 @@
+import {
+  ACUTE,
+  CIRCUMFLEX,
+  DIAERESIS,
+  GRAVE,
+  IOTA_SUBSCRIPT,
+  ROUGH_BREATHING,
+  SMOOTH_BREATHING,
+} from "@chiosa/grammar";
+
 export type Selection = { start: number; end: number };
 /** Returns the edited text and the offset of the caret in it. */
 export type TextEdit = (text: string, selection: Selection) => { text: string; caret: number };
@@ -6,14 +16,14 @@ export type TextEdit = (text: string, selection: Selection) => { text: string; c
 const SLOTS = ["breathing", "accent", "subscript"] as const;
 
 const DIACRITICS = {
-  smooth: { mark: "\u0313", slot: "breathing", letters: "αεηιουω" },
-  rough: { mark: "\u0314", slot: "breathing", letters: "αεηιουωρ" },
+  smooth: { mark: SMOOTH_BREATHING, slot: "breathing", letters: "αεηιουω" },
+  rough: { mark: ROUGH_BREATHING, slot: "breathing", letters: "αεηιουωρ" },
   // A diaeresis and a breathing exclude each other.
-  diaeresis: { mark: "\u0308", slot: "breathing", letters: "ιυ" },
-  acute: { mark: "\u0301", slot: "accent", letters: "αεηιουω" },
-  grave: { mark: "\u0300", slot: "accent", letters: "αεηιουω" },
-  circumflex: { mark: "\u0342", slot: "accent", letters: "αηιυω" },
-  iotaSubscript: { mark: "\u0345", slot: "subscript", letters: "αηω" },
+  diaeresis: { mark: DIAERESIS, slot: "breathing", letters: "ιυ" },
+  acute: { mark: ACUTE, slot: "accent", letters: "αεηιουω" },
+  grave: { mark: GRAVE, slot: "accent", letters: "αεηιουω" },
+  circumflex: { mark: CIRCUMFLEX, slot: "accent", letters: "αηιυω" },
+  iotaSubscript: { mark: IOTA_SUBSCRIPT, slot: "subscript", letters: "αηω" },
 } as const;
 export type Modifier = keyof typeof DIACRITICS | "capital";
 

@@ -5,8 +5,8 @@ import {
   type Language,
   type PartOfSpeech,
 } from "@chiosa/grammar";
+import { groupBy } from "@chiosa/grammar/collections";
 import type { CatalogEntry } from "../../store/catalog-entry";
-import { groupBy } from "../group-by";
 import type { LearningDocument, LemmaUse } from "../learning-index";
 import type { IndexDocuments } from "../passage-index";
 

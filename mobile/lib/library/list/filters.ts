@@ -1,7 +1,7 @@
 import type { PassageStatus } from "@chiosa/contract";
 import type { ConstructionType, Language } from "@chiosa/grammar";
+import { groupBy } from "@chiosa/grammar/collections";
 import type { CatalogEntry } from "../../store/catalog-entry";
-import { groupBy } from "../group-by";
 
 /** An absent filter lets every passage through. */
 export type Filters = {

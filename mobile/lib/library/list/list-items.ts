@@ -1,6 +1,6 @@
+import { groupBy } from "@chiosa/grammar/collections";
 import type { CatalogEntry } from "../../store/catalog-entry";
 import { getDisplayTitle } from "../display-title";
-import { groupBy } from "../group-by";
 import { getSchoolMonth } from "../school-year";
 
 export const LIBRARY_ORDERS = ["newest", "oldest", "alphabetical"] as const;

@@ -1,6 +1,6 @@
 import type { Passage, Sentence } from "@chiosa/contract";
 import { createLookupKey, createSearchKey, splitPassageSentences } from "@chiosa/grammar";
-import { groupBy } from "../group-by";
+import { groupBy } from "@chiosa/grammar/collections";
 import { defineIndex } from "../passage-index";
 
 /** Each key has a space at both ends, so " " + term finds a word by its start. */

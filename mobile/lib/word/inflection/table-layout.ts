@@ -1,7 +1,7 @@
 import {
+  compareFeatures,
   describeFeature,
   describeFeatures,
-  FEATURE_VALUES,
   formatTag,
   type FeatureName,
   type Features,
@@ -18,15 +18,6 @@ export type InflectionTable = {
   /** A cell lists its variant forms. It is empty where the word has no such form. */
   rows: { features: Features; cells: InflectedForm[][] }[];
 };
-
-function compareFeatures(first: Features, second: Features, names: FeatureName[]): number {
-  for (const name of names) {
-    const order: readonly (string | undefined)[] = FEATURE_VALUES[name];
-    const difference = order.indexOf(first[name]) - order.indexOf(second[name]);
-    if (difference !== 0) return difference;
-  }
-  return 0;
-}
 
 /** Groups `forms` by the features in `names`, in the order of a school grammar. */
 function groupForms(forms: InflectedForm[], names: FeatureName[]): FormGroup[] {

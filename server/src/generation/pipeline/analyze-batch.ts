@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { getVocabularyKey, type Token } from "@chiosa/contract";
 import type { SourceToken } from "@chiosa/grammar";
+import { getElement } from "@chiosa/grammar/collections";
 import { checkWords } from "./check-words";
 import { reconcileCompoundForms } from "./compound-forms";
-import { getElement } from "./get-element";
 import { repairWords } from "./repair-words";
 import { requestStructures } from "./request-structures";
 import { requestWords } from "./request-words";

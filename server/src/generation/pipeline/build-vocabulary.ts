@@ -1,4 +1,5 @@
 import { getVocabularyKey, type VocabularyEntry } from "@chiosa/contract";
+import { groupBy } from "@chiosa/grammar/collections";
 import type { GeneratedAnalysis } from "./types";
 
 const MAX_MEANINGS = 3;
@@ -7,17 +8,12 @@ const MAX_MEANINGS = 3;
 export function buildVocabulary(
   analyses: Pick<GeneratedAnalysis, "tokens" | "lexemes">[],
 ): VocabularyEntry[] {
-  const meaningsByKey = new Map<string, string[]>();
-  for (const token of analyses.flatMap((analysis) => analysis.tokens)) {
-    const key = getVocabularyKey(token);
-    const meanings = meaningsByKey.get(key) ?? [];
-    meanings.push(token.meaning);
-    meaningsByKey.set(key, meanings);
-  }
+  const tokens = analyses.flatMap((analysis) => analysis.tokens);
+  const tokensByKey = groupBy(tokens, getVocabularyKey);
   const lexemes = analyses.flatMap((analysis) => analysis.lexemes);
   const lexemeByKey = new Map(lexemes.map((lexeme) => [getVocabularyKey(lexeme), lexeme]));
   return [...lexemeByKey].map(([key, lexeme]) => {
-    const meanings = meaningsByKey.get(key) ?? [];
+    const meanings = tokensByKey.get(key)?.map((token) => token.meaning) ?? [];
     const meaning = [...new Set(meanings)].filter(Boolean).slice(0, MAX_MEANINGS).join("; ");
     return { ...lexeme, meaning, count: meanings.length };
   });

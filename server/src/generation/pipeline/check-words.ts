@@ -1,6 +1,6 @@
 import type { Language } from "@chiosa/grammar";
 import { checkSentence } from "@chiosa/grammar/analysis";
-import { getElement } from "./get-element";
+import { getElement } from "@chiosa/grammar/collections";
 import type { CheckedWord, ClaimedWord } from "./types";
 
 export function checkWords(language: Language, claims: ClaimedWord[]): CheckedWord[] {

@@ -1,6 +1,6 @@
 import type { CompoundForm, Token } from "@chiosa/contract";
 import { pickFeatures, type FeatureValue } from "@chiosa/grammar";
-import { getElement } from "./get-element";
+import { getElement } from "@chiosa/grammar/collections";
 
 type Tense = FeatureValue<"tense">;
 

@@ -1,11 +1,11 @@
 import { createHash } from "node:crypto";
 import { setMaxListeners } from "node:events";
 import { LANGUAGES, type Language } from "@chiosa/grammar";
+import { getElement } from "@chiosa/grammar/collections";
 import type { Model, ModelRequest } from "../../model/model";
 import { requestWithRetry } from "../../model/request-with-retry";
 import { analyzeBatch } from "./analyze-batch";
 import { readTranslations } from "./answers/translation-answer";
-import { getElement } from "./get-element";
 import { planBatches } from "./plan-calls";
 import { buildTranslationMessages } from "./prompts/prompt-inputs";
 import { buildStructurePrompt } from "./prompts/structure-prompt";

@@ -1,7 +1,7 @@
+import { getElement } from "@chiosa/grammar/collections";
 import { requestJson } from "../../model/request-json";
 import { convertSentenceAnswers } from "./answers/answer-fields";
 import { convertStructure, structureAnswerSchema } from "./answers/structure-answer";
-import { getElement } from "./get-element";
 import { buildSentenceInput, formatAnalysisInput } from "./prompts/prompt-inputs";
 import { buildStructurePrompt } from "./prompts/structure-prompt";
 import type { PassageContext, SentenceStructure, TranslatedSentence } from "./types";

@@ -1,7 +1,7 @@
+import { getElement } from "@chiosa/grammar/collections";
 import { requestJson } from "../../model/request-json";
 import { convertSentenceAnswers } from "./answers/answer-fields";
 import { convertWordRange, findHeadCycle, wordsAnswerSchema } from "./answers/words-answer";
-import { getElement } from "./get-element";
 import { planWordCalls } from "./plan-calls";
 import { buildWordsInput, formatAnalysisInput } from "./prompts/prompt-inputs";
 import { buildWordsPrompt } from "./prompts/words-prompt";

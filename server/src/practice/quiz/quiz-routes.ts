@@ -1,11 +1,11 @@
 import { applyCorrections, LIMITS, type QuizItem, type QuizRun } from "@chiosa/contract";
+import { getElement } from "@chiosa/grammar/collections";
 import { and, eq } from "drizzle-orm";
 import { requirePlus } from "../../billing/require-plus";
 import type { ServerContext } from "../../context";
 import type { Queryable } from "../../db/database";
 import { passages, quizRuns, sentences, type PassageRow } from "../../db/schema";
 import { withUserLock } from "../../db/user-lock";
-import { getElement } from "../../generation/pipeline/get-element";
 import { HttpError } from "../../http/http-error";
 import type { Router } from "../../http/router";
 import { enforceRateLimit } from "../../limits/rate-limits";

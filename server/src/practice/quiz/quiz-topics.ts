@@ -6,7 +6,7 @@ import {
   FUNCTION_TERMS,
   type Language,
 } from "@chiosa/grammar";
-import { getElement } from "../../generation/pipeline/get-element";
+import { getElement } from "@chiosa/grammar/collections";
 
 /** What one question asks. Its key comes from the checked analysis, not from a new model call. */
 export type QuizTopic = {

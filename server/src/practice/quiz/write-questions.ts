@@ -1,6 +1,6 @@
 import type { QuizItem } from "@chiosa/contract";
+import { getElement } from "@chiosa/grammar/collections";
 import { z } from "zod";
-import { getElement } from "../../generation/pipeline/get-element";
 import type { Model } from "../../model/model";
 import { formatPromptData, PROMPT_DATA_RULE } from "../../model/prompt-data";
 import { requestJson } from "../../model/request-json";

@@ -1,7 +1,7 @@
 import type { Clause } from "@chiosa/contract";
 import { CLAUSE_TERMS, type Language } from "@chiosa/grammar";
+import { getElement } from "@chiosa/grammar/collections";
 import { z } from "zod";
-import { getElement } from "../get-element";
 import type { SourceSentence } from "../types";
 import {
   createCodeSchema,

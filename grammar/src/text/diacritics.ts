@@ -1,0 +1,10 @@
+// Combining marks, as NFD writes them.
+export const GRAVE = "\u0300";
+export const ACUTE = "\u0301";
+export const MACRON = "\u0304";
+export const BREVE = "\u0306";
+export const DIAERESIS = "\u0308";
+export const SMOOTH_BREATHING = "\u0313";
+export const ROUGH_BREATHING = "\u0314";
+export const CIRCUMFLEX = "\u0342";
+export const IOTA_SUBSCRIPT = "\u0345";
