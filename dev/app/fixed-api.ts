@@ -43,7 +43,6 @@ export type FixedApiSwitches = {
 type FixedApiOptions = {
   account?: Account;
   passages?: Passage[];
-  generatedPassage?: Passage;
   switches?: FixedApiSwitches;
 };
 
@@ -80,7 +79,6 @@ function cloneJson<Value>(value: Value): Value {
 export function createFixedApi({
   account = FIXED_ACCOUNT,
   passages = [],
-  generatedPassage,
   switches = {},
 }: FixedApiOptions = {}): Api {
   const passagesById = new Map<string, Passage>();
@@ -108,15 +106,11 @@ export function createFixedApi({
         errorMessage: "Analisi non riuscita, riprova",
       });
     }
-    const { sentences, vocabulary, wholeTranslation } = generatedPassage ?? passage;
     return savePassage({
       ...passage,
       status: "ready",
       errorMessage: null,
       countedWeek: account.usage.week,
-      sentences,
-      vocabulary,
-      wholeTranslation,
     });
   }
 

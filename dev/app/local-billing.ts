@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { Billing, Offer } from "@/lib/services/services";
+import type { LocalReceipt } from "../billing/local-receipt";
 import { appSwitches } from "./app-switches";
 
 const OFFERS: Offer[] = [
@@ -16,7 +17,7 @@ async function waitForStore(): Promise<void> {
 
 /** Grants Plus without payment. It remembers the last purchase until the app reloads. */
 export function createLocalBilling(): Billing {
-  let lastPurchase: { transactionId: string; expiresAt: string } | null = null;
+  let lastPurchase: LocalReceipt | null = null;
   return {
     async getOffers() {
       await waitForStore();

@@ -6,9 +6,10 @@ import { Button } from "@/lib/components/button";
 import { Divider } from "@/lib/components/card";
 import { Dialog } from "@/lib/components/dialog";
 import { getApiUrl } from "@/lib/services/api-url";
+import type { ServerSwitches } from "../server/switches";
 import { APP_SWITCH_LABELS, appSwitches } from "./app-switches";
 
-const SERVER_SWITCH_LABELS = {
+const SERVER_SWITCH_LABELS: Record<keyof ServerSwitches, string> = {
   timeout: "Model: timeout",
   invalidOutput: "Model: invalid output",
   quotaExceeded: "Server: 402",

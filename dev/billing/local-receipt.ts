@@ -4,7 +4,7 @@ const localReceiptSchema = z.object({
   transactionId: z.string().regex(/^[\w.:-]{1,200}$/),
   expiresAt: z.iso.datetime(),
 });
-/** The local Billing sends it as JSON, and the local verifier believes it. */
+/** The local Billing sends it as JSON, and the local verifier accepts it unsigned. */
 export type LocalReceipt = z.infer<typeof localReceiptSchema>;
 
 export function parseLocalReceipt(text: string): LocalReceipt | null {

@@ -9,6 +9,7 @@ import { generateTestPassage, submitPassage } from "../../test/support/test-user
 import { SAMPLE_TEXTS } from "../samples";
 import { startDevServer } from "./dev-server";
 import { claimDatabaseIfEmpty, ensureDatabase, queryOnce } from "./local-database";
+import { DEFAULT_SERVER_SWITCHES } from "./switches";
 import { TEST_LOGINS } from "./test-logins";
 
 async function findFreePort() {
@@ -52,9 +53,7 @@ async function signIn(name: string) {
   return createHttpApi(url, (await createHttpApi(url, null).signIn({ body })).token);
 }
 
-afterEach(() =>
-  setSwitches({ timeout: false, invalidOutput: false, quotaExceeded: false, unauthorized: false }),
-);
+afterEach(() => setSwitches(DEFAULT_SERVER_SWITCHES));
 afterAll(async () => {
   await devServer.stop();
   await database.drop();

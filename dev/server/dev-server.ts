@@ -10,6 +10,7 @@ import { startInbox } from "./inbox";
 import { claimDatabaseIfEmpty, ensureDatabase } from "./local-database";
 import { localReceiptVerifier } from "./local-receipt-verifier";
 import { seedTestLogins } from "./seed-test-logins";
+import { DEFAULT_SERVER_SWITCHES } from "./switches";
 
 const STAND_IN_CONCURRENCY = 64;
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -32,12 +33,7 @@ export async function startDevServer(settings: DevSettings): Promise<DevServer> 
   await ensureDatabase(settings.server.DATABASE_URL);
   const hasTestLogins = await claimDatabaseIfEmpty(settings.server.DATABASE_URL);
 
-  const switches = {
-    timeout: false,
-    invalidOutput: false,
-    quotaExceeded: false,
-    unauthorized: false,
-  };
+  const switches = { ...DEFAULT_SERVER_SWITCHES };
   const { app, context } = await createServer({
     settings: settings.server,
     model: createSwitchableModel(settings.model && createVendorModel(settings.model), switches),

@@ -24,7 +24,7 @@ export async function generateSeedPassage({
   sourceText,
 }: PassageText): Promise<SeedPassage> {
   const sentences = await generatePassage({
-    model: createStandInModel(() => ({ timeout: false, invalidOutput: false })),
+    model: createStandInModel(),
     language,
     sourceText,
     signal: new AbortController().signal,

@@ -1,4 +1,4 @@
-// App-safe: the dev panel reads and sets these through /dev/switches.
+// The dev panel reads and sets these through /dev/switches.
 import { z } from "zod";
 
 export const serverSwitchesSchema = z.object({
@@ -8,3 +8,10 @@ export const serverSwitchesSchema = z.object({
   unauthorized: z.boolean(),
 });
 export type ServerSwitches = z.infer<typeof serverSwitchesSchema>;
+
+export const DEFAULT_SERVER_SWITCHES: Readonly<ServerSwitches> = {
+  timeout: false,
+  invalidOutput: false,
+  quotaExceeded: false,
+  unauthorized: false,
+};

@@ -1,4 +1,3 @@
-// App-safe: the dev panel lists these too.
 const PASSWORD = "versione";
 
 export const TEST_LOGINS = [

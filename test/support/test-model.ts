@@ -14,7 +14,7 @@ export type TestModel = Model & {
 
 /** The dev stand-in, with a record of its calls and controls for faults. */
 export function createTestModel(): TestModel {
-  const standInModel = createStandInModel(() => ({ timeout: false, invalidOutput: false }));
+  const standInModel = createStandInModel();
   const events = new EventEmitter().setMaxListeners(0);
   const requests: ModelRequest[] = [];
   let isPaused: ((request: ModelRequest) => boolean) | null = null;

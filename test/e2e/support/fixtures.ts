@@ -1,15 +1,9 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
+import { DEFAULT_SERVER_SWITCHES, type ServerSwitches } from "../../../dev/server/switches";
 import { API_URL } from "./addresses";
 import { createStudent, type Student } from "./student";
 
-const DEFAULT_SERVER_SWITCHES = {
-  timeout: false,
-  invalidOutput: false,
-  quotaExceeded: false,
-  unauthorized: false,
-};
-
-export async function setServerSwitches(switches: Partial<typeof DEFAULT_SERVER_SWITCHES>) {
+export async function setServerSwitches(switches: Partial<ServerSwitches>) {
   const response = await fetch(`${API_URL}/dev/switches`, {
     method: "PUT",
     headers: { "Content-Type": "application/json" },
