@@ -54,6 +54,27 @@ describe("cleanPastedText", () => {
     });
   });
 
+  it.each(["Versione 12", "Es. n. 3 pag. 45\n", "Traduci la seguente versione."])(
+    "finds the title under the assignment %j",
+    (assignment) => {
+      const pastedText = `${assignment}\nLa morte di Epaminonda\nEpaminondas vicit.`;
+      expect(cleanPastedText(pastedText)).toMatchObject({
+        text: "Epaminondas vicit.",
+        title: "La morte di Epaminonda",
+      });
+    },
+  );
+
+  it.each(["Traduci le seguenti frasi.", "Traduci le frasi e sottolinea\ntutti i verbi."])(
+    "does not take the instruction %j for a title",
+    (instruction) => {
+      expect(cleanPastedText(`${instruction}\n1. Puella cantat.`)).toMatchObject({
+        text: "Puella cantat.",
+        title: "",
+      });
+    },
+  );
+
   it("takes a line in Latin script above Greek as the title", () => {
     expect(cleanPastedText("Ciro giovane\nὁ Κῦρος ἦλθεν.").title).toBe("Ciro giovane");
   });

@@ -21,6 +21,9 @@ const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}\uFFFC\uFFFD]/gu;
 const HYPHEN_INSIDE_WORD = new RegExp(`([${LETTERS}])${FLATTENED_HYPHEN}`, "g");
 /** A blank line before a lower-case letter is a page break, not the end of a paragraph. */
 const PAGE_BREAK = /(?<=[^.;!?»”\n])\n{2,}(?=[a-zα-ω])/g;
+/** "Versione 12", "Es. n. 3 pag. 45" or "Traduci le seguenti frasi": above a passage, but no title. */
+const ASSIGNMENT_LINE =
+  /^((versione|esercizio|es\.)( |n[.°]|p(ag)?\.|\d\.?)+$|(traduci|analizza) )/i;
 const TRAILING_PARENTHESIS = / (\([^()]*\))\.?$/;
 
 function normalizeCharacters(text: string): string {
@@ -45,10 +48,15 @@ function splitLines(text: string): string[] {
   });
 }
 
+function listAssignmentLines(lines: string[]): string[] {
+  const end = lines.findIndex((line) => line !== "" && !ASSIGNMENT_LINE.test(line));
+  return lines.slice(0, Math.max(end, 0));
+}
+
 /** A title need not have an Italian function word ("Annibale attraversa i monti"). */
 function startsWithTitle([firstLine = "", secondLine]: string[]): boolean {
   if (secondLine === undefined || firstLine.length > MAX_TITLE_LENGTH) return false;
-  if (!hasLetter(firstLine) || /[,;:-]$/.test(firstLine)) return false;
+  if (!hasLetter(firstLine) || /^[a-z].*\.$|[,;:-]$/.test(firstLine)) return false;
   const isSetApart = secondLine === "" || guessLanguage(secondLine) === "grc";
   if (!isSetApart && !startsWithCapital(secondLine)) return false;
   if (isItalianLine(firstLine)) return true;
@@ -97,16 +105,20 @@ function cleanLines(lines: string[]): string {
  * it. A text with no Latin or Greek is kept whole, so that `findTextProblem` can name the cause.
  */
 export function cleanPastedText(pastedText: string): CleanedText {
-  const lines = splitLines(normalizeCharacters(pastedText).trim());
+  const allLines = splitLines(normalizeCharacters(pastedText).trim());
+  const assignmentLines = listAssignmentLines(allLines);
+  const lines = allLines.slice(assignmentLines.length);
   const hasTitle = startsWithTitle(lines) && findCreditedAuthor(lines[0] ?? "") === undefined;
   const start = findPassageStart(lines, hasTitle);
   const end = findPassageEnd(lines, start);
   const passageLines = start < 0 ? [] : lines.slice(start, end);
   if (passageLines.length === 0 || isItalianLine(passageLines.join(" "))) {
-    return { text: cleanLines(lines), title: "", author: "", omittedLines: [] };
+    return { text: cleanLines(allLines), title: "", author: "", omittedLines: [] };
   }
 
-  const omittedLines = [...lines.slice(0, start), ...lines.slice(end)].filter(hasLetter);
+  const omittedLines = [...assignmentLines, ...lines.slice(0, start), ...lines.slice(end)].filter(
+    hasLetter,
+  );
   return {
     text: cleanLines(passageLines),
     title: hasTitle ? cleanLines(lines.slice(0, 1)).replace(/\.$/, "") : "",
