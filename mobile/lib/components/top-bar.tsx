@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignContent: "center",
     paddingHorizontal: SPACING.xs,
   },
-  tabBar: { minHeight: 60, paddingLeft: SPACING.lg },
+  tabBar: { minHeight: 60, flexWrap: "nowrap", paddingLeft: SPACING.lg },
   actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
   inlineTitle: { flex: 1 },
   titles: { flexShrink: 1, gap: SPACING.xs },

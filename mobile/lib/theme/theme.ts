@@ -33,24 +33,34 @@ const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+type SizedTextStyle = TextStyle & { fontSize: number; lineHeight: number };
+
 export type Theme = {
   colorScheme: ColorScheme;
   colors: Palette;
   tones: Record<Tone, { foreground: string; background: string }>;
   /** Scaled by the student's text size setting. The system's font scale applies on top. */
-  text: Record<TextVariant, TextStyle & { fontSize: number; lineHeight: number }>;
+  text: Record<TextVariant, SizedTextStyle>;
   textScale: number;
 };
+
+/** A title gains as many points as body text, as in iOS and Android, so that its words fit a line. */
+function scaleTextStyle(style: SizedTextStyle, textScale: number): SizedTextStyle {
+  const isTitle = style.fontSize >= TEXT_VARIANTS.title.fontSize;
+  const increase = (isTitle ? TEXT_VARIANTS.body : style).fontSize * (textScale - 1);
+  const scale = 1 + increase / style.fontSize;
+  return {
+    ...style,
+    fontSize: Math.round(style.fontSize * scale),
+    lineHeight: Math.round(style.lineHeight * scale),
+  };
+}
 
 export function createTheme(colorScheme: ColorScheme, textScale: number): Theme {
   const colors = colorScheme === "dark" ? DARK_PALETTE : LIGHT_PALETTE;
   const scaledVariants = Object.entries(TEXT_VARIANTS).map(([variant, style]) => [
     variant,
-    {
-      ...style,
-      fontSize: Math.round(style.fontSize * textScale),
-      lineHeight: Math.round(style.lineHeight * textScale),
-    },
+    scaleTextStyle(style, textScale),
   ]);
   return {
     colorScheme,
