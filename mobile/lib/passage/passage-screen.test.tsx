@@ -17,6 +17,14 @@ test("the whole-text view has no sentence cards", async () => {
   expect(screen.queryByText("Frase 1")).not.toBeOnTheScreen();
 });
 
+test("a double tap opens a screen once", async () => {
+  await renderPassage();
+  const studyButton = await screen.findByRole("button", { name: "Studia" });
+  fireEvent.press(studyButton);
+  fireEvent.press(studyButton);
+  expect(await screen.findAllByText("Traduci tu", { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test("a draft is generated on request", async () => {
   await renderPassage("", createDraft());
   await pressControl("Genera");

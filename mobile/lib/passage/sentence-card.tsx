@@ -65,7 +65,7 @@ const SentenceActions = memo(function SentenceActions({
         <ActionLink
           icon="steps"
           label={t("actions.steps")}
-          onPress={() => router.push({ pathname: "/passage/[id]/steps", params })}
+          onPress={() => router.navigate({ pathname: "/passage/[id]/steps", params })}
         />
         <ActionLink icon="tutor" label={t("actions.tutor")} onPress={() => openTutor(sentence)} />
       </ActionLinkRow>
@@ -74,7 +74,7 @@ const SentenceActions = memo(function SentenceActions({
           icon="edit"
           color={colors.textMuted}
           label={t("actions.correctTranslation")}
-          onPress={() => router.push({ pathname: "/passage/[id]/correct-translation", params })}
+          onPress={() => router.navigate({ pathname: "/passage/[id]/correct-translation", params })}
         />
       </View>
     </>

@@ -21,7 +21,7 @@ export const LemmaPassagesLink = memo(function LemmaPassagesLink({
       variant="secondary"
       icon="library"
       label={t("actions.otherPassages", { count })}
-      onPress={() => router.push({ pathname: "/lexicon/lemma", params: { language, lemma } })}
+      onPress={() => router.navigate({ pathname: "/lexicon/lemma", params: { language, lemma } })}
     />
   );
 });

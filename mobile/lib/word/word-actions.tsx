@@ -29,7 +29,7 @@ export function WordActions({ passage, sentence, word, entry, isHint }: Props): 
         <ActionLink
           icon="table"
           label={t("actions.inflection")}
-          onPress={() => router.push({ pathname: "/passage/[id]/inflection", params })}
+          onPress={() => router.navigate({ pathname: "/passage/[id]/inflection", params })}
         />
       )}
       {!isHint && (
@@ -42,7 +42,7 @@ export function WordActions({ passage, sentence, word, entry, isHint }: Props): 
           <ActionLink
             icon="edit"
             label={t("actions.correct")}
-            onPress={() => router.push({ pathname: "/passage/[id]/correct-word", params })}
+            onPress={() => router.navigate({ pathname: "/passage/[id]/correct-word", params })}
           />
           {word.status === "corrected" && (
             <ActionLink

@@ -42,13 +42,13 @@ export const PassageMenu = memo(function PassageMenu({ passage }: { passage: Pas
     hasPhotos && {
       icon: "gallery",
       label: t("actions.photo"),
-      onPress: () => router.push({ pathname: "/passage/[id]/photos", params: { id } }),
+      onPress: () => router.navigate({ pathname: "/passage/[id]/photos", params: { id } }),
     },
     { icon: "edit", label: t("actions.rename"), onPress: () => setOverlay("rename") },
     passage.status !== "generating" && {
       icon: "draft",
       label: t("actions.editSource"),
-      onPress: () => router.push({ pathname: "/passage/[id]/edit", params: { id } }),
+      onPress: () => router.navigate({ pathname: "/passage/[id]/edit", params: { id } }),
     },
     passage.status === "ready" && {
       icon: "retry",

@@ -39,13 +39,13 @@ export const PracticeBar = memo(function PracticeBar({ passage }: { passage: Pas
       <BarButton
         icon="vocabulary"
         label={t("actions.vocabulary")}
-        onPress={() => router.push({ pathname: "/passage/[id]/vocabulary", params })}
+        onPress={() => router.navigate({ pathname: "/passage/[id]/vocabulary", params })}
       />
       <BarButton icon="quiz" label={t("actions.quiz")} onPress={openQuiz} />
       <Button
         icon="study"
         label={t("actions.study")}
-        onPress={() => router.push({ pathname: "/passage/[id]/study", params })}
+        onPress={() => router.navigate({ pathname: "/passage/[id]/study", params })}
         style={styles.primary}
       />
     </View>

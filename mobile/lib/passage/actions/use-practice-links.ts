@@ -18,8 +18,8 @@ export function usePracticeLinks({ id, tutorMessages, quizRuns }: Passage): Prac
 
   /** Stored chats and quizzes stay readable offline and after Plus ends. */
   function openPlusScreen(href: Href, hasHistory: boolean): void {
-    if (hasHistory) router.push(href);
-    else if (isOnline) requirePlus(() => router.push(href));
+    if (hasHistory) router.navigate(href);
+    else if (isOnline) requirePlus(() => router.navigate(href));
     else showToast(t("offline"));
   }
 

@@ -37,7 +37,7 @@ function VocabularyRow({
   const params = { id: passageId, sentence: item.sentenceIndex, token: index };
   return (
     <Touchable
-      onPress={() => router.push({ pathname: "/passage/[id]", params })}
+      onPress={() => router.navigate({ pathname: "/passage/[id]", params })}
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <View style={styles.entry}>
