@@ -96,6 +96,12 @@ test("a Greek photo is read as Greek", async ({ page }) => {
   await expect(page.getByRole("radio", { name: "Greco" })).toBeChecked();
 });
 
+test("a sample photo from the dev chooser is read", async ({ page }) => {
+  await getButton(page, "Scatta una foto").click();
+  await page.getByRole("button", { name: "La Gallia e i suoi popoli" }).click();
+  await expect(getTextField(page)).toHaveValue(/^Gallia est omnis divisa in partes tres/);
+});
+
 test("a correction survives leaving its line out and a restart", async ({ page }) => {
   await pickPhoto(page, LATIN_PHOTO);
   const correctedText = (await getTextField(page).inputValue()).replace("omnis", "tota");
