@@ -38,15 +38,18 @@ function MessageBubble({
 export function ChatTranscript({ chat, canAsk }: { chat: TutorChat; canAsk: boolean }): ReactNode {
   const { t } = useTranslation(["tutor", "common"]);
   const { messages, openQuestion, partialAnswer, isStreaming } = chat;
+  const bubbles: Pick<TutorMessage, "role" | "text">[] = [...messages];
+  if (openQuestion) bubbles.push({ role: "user", text: openQuestion.text });
+  if (openQuestion && (isStreaming || partialAnswer !== "")) {
+    bubbles.push({ role: "assistant", text: partialAnswer || t("generating") });
+  }
+
   return (
     <>
-      {messages.map(({ id, role, text }) => (
-        <MessageBubble key={id} sender={role} text={text} />
+      {/* Keyed by position, so that a bubble stays mounted when its message is stored. */}
+      {bubbles.map(({ role, text }, index) => (
+        <MessageBubble key={index} sender={role} text={text} />
       ))}
-      {openQuestion && <MessageBubble sender="user" text={openQuestion.text} />}
-      {openQuestion && (isStreaming || partialAnswer !== "") && (
-        <MessageBubble sender="assistant" text={partialAnswer || t("generating")} />
-      )}
       {openQuestion && !isStreaming && (
         <Notice tone="warning" title={chat.errorMessage ?? undefined} message={t("interrupted")}>
           <View style={styles.actions}>
