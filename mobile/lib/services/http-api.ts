@@ -11,9 +11,14 @@ import axios from "axios";
 import { createParser } from "eventsource-parser";
 import { ApiError, type Api, type TutorStreamOptions } from "./api";
 
-/** Scoring and quizzes wait for the model, which can take over a minute. */
-const REQUEST_TIMEOUT_MS = 150_000;
-const READ_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+/** These routes wait for the model, which can take over a minute. */
+const MODEL_ROUTES: RouteDefinition[] = [
+  ROUTES.scoreTranslation,
+  ROUTES.startQuiz,
+  ROUTES.answerQuiz,
+];
+const MODEL_REQUEST_TIMEOUT_MS = 150_000;
 
 type HttpRequest = { params?: { id: string }; query?: unknown; body?: unknown };
 
@@ -61,15 +66,14 @@ export function createHttpApi(baseUrl: string, token: string | null): Api {
   });
 
   async function sendRequest(route: RouteDefinition, request: HttpRequest = {}): Promise<unknown> {
-    const isRead = route.method === "GET";
     try {
       const response = await client.request<unknown>({
         method: route.method,
         url: buildPath(route, request),
         params: request.query,
         // Without a body axios declares a form content type, which the server rejects.
-        data: isRead ? undefined : (request.body ?? {}),
-        timeout: isRead ? READ_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        data: route.method === "GET" ? undefined : (request.body ?? {}),
+        timeout: MODEL_ROUTES.includes(route) ? MODEL_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       });
       return response.data;
     } catch (error) {
