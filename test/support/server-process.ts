@@ -1,6 +1,7 @@
 import { execSync, spawn } from "node:child_process";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
+import serverPackage from "../../server/package.json";
 import { TEST_ENVIRONMENT } from "./test-server";
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
@@ -24,8 +25,10 @@ export function startServerProcess(urls: {
   smtp: string;
   model: string;
 }): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["server/dist/main.js"], {
-    cwd: ROOT_DIRECTORY,
+  // The command of `npm start`, without npm in between, so that signals reach the server.
+  const nodeArguments = serverPackage.scripts.start.split(" ").slice(1);
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: `${ROOT_DIRECTORY}/server`,
     env: {
       ...process.env,
       ...TEST_ENVIRONMENT,
