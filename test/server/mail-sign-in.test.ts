@@ -127,7 +127,7 @@ test("a mail server that is down gives a clear message and uses up no allowance"
   for (let count = 0; count < 7; count++) {
     await expect(serverWithoutMail.publicApi.sendMagicLink({ body })).rejects.toMatchObject({
       code: "unavailable",
-      message: expect.stringContaining("inviare l’email"),
+      message: expect.stringContaining("inviare l'email"),
     });
   }
 });

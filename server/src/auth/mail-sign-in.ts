@@ -15,7 +15,7 @@ import { buildSignInMail } from "./sign-in-mail";
 const LIFETIME_MINUTES = 10;
 const MAX_CODE_ATTEMPTS = 5;
 const MAIL_FAILED_MESSAGE =
-  "Non siamo riusciti a inviare l’email: controlla l’indirizzo e riprova tra poco";
+  "Non siamo riusciti a inviare l'email: controlla l'indirizzo e riprova tra poco";
 const INVALID_LINK_MESSAGE = "Il link è scaduto o è già stato usato: chiedine uno nuovo";
 
 function createCode(): string {

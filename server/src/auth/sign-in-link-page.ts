@@ -18,11 +18,11 @@ export function addSignInLinkPage(app: FastifyInstance, appVerifyUrl: string): v
       const appUrl = new URL(appVerifyUrl);
       appUrl.searchParams.set("token", request.query.token);
       void reply.type("text/html; charset=utf-8").header("Refresh", `0; url=${appUrl.href}`);
-      return renderDocument("Continua nell’app", [
+      return renderDocument("Continua nell'app", [
         renderParagraph("Se Chiosa non si apre da sola, tocca il pulsante."),
         renderButton("Apri Chiosa", appUrl.href),
         renderFootnote(
-          "Usi Chiosa su un altro dispositivo? Scrivi lì il codice che trovi nell’email.",
+          "Usi Chiosa su un altro dispositivo? Scrivi lì il codice che trovi nell'email.",
         ),
       ]);
     },

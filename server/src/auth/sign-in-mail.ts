@@ -10,7 +10,7 @@ import {
 type SignInMailInput = { email: string; code: string; link: string; lifetimeMinutes: number };
 
 export function buildSignInMail({ email, code, link, lifetimeMinutes }: SignInMailInput): Mail {
-  const codeInstruction = "Per entrare in Chiosa, scrivi questo codice nell’app:";
+  const codeInstruction = "Per entrare in Chiosa, scrivi questo codice nell'app:";
   const linkInstruction = "Oppure apri il link dal telefono su cui usi Chiosa:";
   const footnote =
     `Il codice e il link valgono ${lifetimeMinutes} minuti e si usano una volta sola. ` +

@@ -4,8 +4,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid_input: "La richiesta non è valida",
   invalid_credentials: "Email o password non corrette",
   invalid_code:
-    "Il codice non è corretto o è scaduto. Usa l’ultimo che hai ricevuto o chiedine uno nuovo",
-  invalid_receipt: "Non è stato possibile verificare l’acquisto",
+    "Il codice non è corretto o è scaduto. Usa l'ultimo che hai ricevuto o chiedine uno nuovo",
+  invalid_receipt: "Non è stato possibile verificare l'acquisto",
   unauthorized: "La sessione è scaduta: accedi di nuovo",
   account_deleted: "Questo account è stato eliminato",
   quota_exceeded: "Hai usato tutte le versioni gratuite di questa settimana",
@@ -13,9 +13,9 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   not_found: "Questo contenuto non esiste o è stato eliminato",
   conflict: "Il contenuto è cambiato nel frattempo: riaprilo e riprova",
   too_large: "Il testo inviato è troppo lungo",
-  rate_limited: "Troppi tentativi: riprova tra un quarto d’ora",
+  rate_limited: "Troppi tentativi: riprova tra un quarto d'ora",
   internal: "Qualcosa è andato storto, riprova",
-  model_failed: "L’IA non ha risposto, riprova",
+  model_failed: "L'IA non ha risposto, riprova",
   unavailable: "Il servizio non è disponibile: riprova tra poco",
 };
 

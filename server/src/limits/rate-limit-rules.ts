@@ -19,12 +19,12 @@ function createDailyRule(maxCount: number, unitLabel: string): RateLimitRule {
 export const RATE_LIMIT_RULES = {
   passwordPerEmail: createQuarterHourRule(
     10,
-    "Troppi tentativi: riprova tra un quarto d’ora o accedi con un codice via email",
+    "Troppi tentativi: riprova tra un quarto d'ora o accedi con un codice via email",
   ),
   passwordPerIpAddress: createQuarterHourRule(1000),
   mailPerEmail: createQuarterHourRule(
     5,
-    "Hai già chiesto diverse email: usa l’ultima o riprova tra un quarto d’ora",
+    "Hai già chiesto diverse email: usa l'ultima o riprova tra un quarto d'ora",
   ),
   dailyMailPerEmail: createDailyRule(20, "email di accesso"),
   mailPerIpAddress: createQuarterHourRule(500),

@@ -49,7 +49,7 @@ async function loadQuizTopics(database: Queryable, passage: PassageRow): Promise
   const rows = await database.select().from(sentences).where(eq(sentences.passageId, passage.id));
   const topics = chooseQuizTopics(passage.language, rows.map(toSentence).map(applyCorrections));
   if (topics.length < LIMITS.quizQuestionCount) {
-    throw new HttpError("conflict", "Questa versione è troppo breve per un’interrogazione");
+    throw new HttpError("conflict", "Questa versione è troppo breve per un'interrogazione");
   }
   return topics;
 }
