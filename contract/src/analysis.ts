@@ -12,7 +12,7 @@ import { idSchema, indexSchema } from "./inputs";
 
 const tokenIndexesSchema = z.array(indexSchema);
 
-export const featuresSchema = z
+const featuresSchema = z
   .object({
     mood: z.enum(FEATURE_VALUES.mood),
     tense: z.enum(FEATURE_VALUES.tense),

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { LIMITS } from "./limits";
 
 /** PostgreSQL can store neither NUL nor a lone surrogate. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !text.includes("\0") && !/[\uD800-\uDFFF]/u.test(text);
 }
 

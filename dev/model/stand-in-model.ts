@@ -29,19 +29,19 @@ export function createStandInModel(
     name: "stand-in",
     async *streamText(request) {
       const { signal } = request;
-      const wait = (delayMs: number): Promise<void> =>
+      const sleepUnlessAborted = (delayMs: number): Promise<void> =>
         sleep(delayMs, undefined, { signal }).catch(() => signal.throwIfAborted());
 
       signal.throwIfAborted();
       const switches = getSwitches();
       if (switches.timeout) {
-        await wait(TIMEOUT_MS);
+        await sleepUnlessAborted(TIMEOUT_MS);
         throw new ModelError("timeout", `The stand-in timed out after ${TIMEOUT_MS} ms`);
       }
       const answer = switches.invalidOutput ? INVALID_ANSWER : answerRequest(request);
       const chunkLength = Math.ceil(answer.length / CHUNK_COUNT);
       for (let offset = 0; offset < answer.length; offset += chunkLength) {
-        if (isPaced) await wait(CHUNK_DELAY_MS);
+        if (isPaced) await sleepUnlessAborted(CHUNK_DELAY_MS);
         yield answer.slice(offset, offset + chunkLength);
       }
     },

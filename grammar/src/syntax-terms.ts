@@ -105,7 +105,6 @@ export const CLAUSE_TERMS = {
   avversativa: "avversativa",
   limitativa: "limitativa",
 };
-export type ClauseType = keyof typeof CLAUSE_TERMS;
 export const CLAUSE_TYPES = listCodes(CLAUSE_TERMS);
 
 export const CONSTRUCTION_TERMS = {

@@ -49,7 +49,7 @@ test("an address matches in any letter case", async () => {
   expect((await verifyCode(` ${email.toUpperCase()} `, code)).account.email).toBe(email);
 });
 
-test("a GET of the link leads to the app and spends nothing", async () => {
+test("a GET of the link leads to the app and does not consume the token", async () => {
   const { link, linkToken } = await requestMail();
   const response = await fetch(`${server.url}${link.pathname}${link.search}`);
   expect(await response.text()).toContain(`href="chiosa://verify?token=${linkToken}"`);

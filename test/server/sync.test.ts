@@ -67,7 +67,7 @@ test("a repeated create does not resurrect a deleted passage", async () => {
   await expect(createDraft({ id })).rejects.toMatchObject({ code: "not_found" });
 });
 
-test("a delete that overtakes its create still wins", async () => {
+test("a delete that arrives before its create still applies", async () => {
   const id = randomUUID();
   await api.deletePassage({ params: { id } });
   await expect(createDraft({ id })).rejects.toMatchObject({ code: "not_found" });

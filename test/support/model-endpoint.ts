@@ -80,7 +80,7 @@ export async function startModelEndpoint(
 ): Promise<ModelEndpoint> {
   const requests: EndpointRequest[] = [];
 
-  async function respond(response: ServerResponse): Promise<void> {
+  async function handleRequest(response: ServerResponse): Promise<void> {
     const connection = new AbortController();
     response.on("close", () => connection.abort());
     const body = (await json(response.req)) as RequestBody;
@@ -94,7 +94,9 @@ export async function startModelEndpoint(
     response.end(JSON.stringify({ type: "error", error: reply.error }));
   }
 
-  const server = createServer((_, response) => respond(response).catch(() => response.destroy()));
+  const server = createServer((_, response) =>
+    handleRequest(response).catch(() => response.destroy()),
+  );
   await once(server.listen(0, "127.0.0.1"), "listening");
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,

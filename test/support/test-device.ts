@@ -6,8 +6,6 @@ import { createSessionManager } from "@/lib/store/session-manager";
 import { selectDownloadBatch } from "@/lib/sync/pull-changes";
 import { createMemoryStorage } from "./memory-storage";
 
-export type TestDevice = Awaited<ReturnType<typeof startTestDevice>>;
-
 /** The app's data layer on in-memory storage. It stays in the background, so only a test starts a sync. */
 export async function startTestDevice(createApi: Services["createApi"]) {
   const storage = createMemoryStorage();

@@ -61,7 +61,7 @@ function injectFaults(device: SyncDevice, faults: Fault[], history: History): In
   };
 }
 
-async function synchronize(device: SyncDevice, faults: Fault[], history: History) {
+async function synchronizeWithFaults(device: SyncDevice, faults: Fault[], history: History) {
   device.network.intercept = injectFaults(device, faults, history);
   await device.synchronize();
   device.network.intercept = deliverRequest;
@@ -70,7 +70,7 @@ async function synchronize(device: SyncDevice, faults: Fault[], history: History
 
 async function runStep(device: SyncDevice, step: Step, history: History) {
   if (step.action === "restart") return device.restart();
-  if (step.action === "sync") return synchronize(device, step.faults, history);
+  if (step.action === "sync") return synchronizeWithFaults(device, step.faults, history);
 
   const { actions } = device;
   const passages = await device.readPassages();
@@ -155,7 +155,7 @@ async function runScenario(steps: Step[]) {
   const devices = [await startSyncedDevice(user), await startSyncedDevice(user)];
 
   for (const step of steps) await runStep(devices[step.deviceIndex]!, step, history);
-  for (const device of devices) await synchronize(device, [], history);
+  for (const device of devices) await synchronizeWithFaults(device, [], history);
   for (const sendDuplicate of history.duplicates) await sendDuplicate().catch(() => undefined);
   const summaries = (await user.api.listChanges({ query: { since: 0 } })).passages;
   const passages = await Promise.all(summaries.map(({ id }) => waitForGeneration(user.api, id)));

@@ -13,7 +13,7 @@ function indexWordsByStem(text: string): Map<string, string> {
   return new Map(words.map((word) => [createSearchKey(word).slice(0, STEM_LENGTH), word]));
 }
 
-/** Scores by the words shared with the translation and the tokens' meanings. It knows no syntax. */
+/** Scores by the words shared with the translation and the tokens' meanings. It ignores syntax. */
 export function answerStudy({
   traduzione: translation,
   parole: words,

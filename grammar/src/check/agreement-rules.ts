@@ -1,5 +1,10 @@
 import type { WordClaim } from "../types";
-import { agreeIn, createAgreement, isFiniteVerb, type AgreementFeature } from "./constraints";
+import {
+  agreeInFeature,
+  createAgreement,
+  isFiniteVerb,
+  type AgreementFeature,
+} from "./constraints";
 import type { SyntaxRule } from "./language-engine";
 import {
   findDependents,
@@ -78,9 +83,9 @@ const constrainPredicateAdjective: SyntaxRule = (claim, index, claims) => {
       tokenIndex: index,
       otherIndex: subject.index,
       isSatisfied: (token, other) =>
-        agreeIn("case", token, other) &&
+        agreeInFeature("case", token, other) &&
         ((token.gender === "n" && token.number === "sg") ||
-          (agreeIn("gender", token, other) && agreeIn("number", token, other))),
+          (agreeInFeature("gender", token, other) && agreeInFeature("number", token, other))),
     },
   ];
 };

@@ -67,7 +67,7 @@ test.each([
   expect(listObjections(sentence)).toEqual([expected]);
 });
 
-test("an impossible form casts no doubt on the word that it agrees with", () => {
+test("an impossible form raises no objection to the word that it agrees with", () => {
   expect(
     listObjections("magna magnus attributo 1 adj abl f sg; voce vox modo - noun nom f sg"),
   ).toEqual(["voce: form"]);

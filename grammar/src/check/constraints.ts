@@ -3,7 +3,7 @@ import type { Case, Constraint } from "./language-engine";
 
 export type AgreementFeature = "case" | "gender" | "number";
 
-export function differ<Value>(first: Value | undefined, second: Value | undefined): boolean {
+export function hasConflict<Value>(first: Value | undefined, second: Value | undefined): boolean {
   return first !== undefined && second !== undefined && first !== second;
 }
 
@@ -12,8 +12,8 @@ export function isFiniteVerb({ mood }: Features): boolean {
 }
 
 /** A dual agrees with a plural, and a locative with a genitive or ablative (domi meae). */
-export function agreeIn(name: AgreementFeature, first: Features, second: Features): boolean {
-  if (!differ(first[name], second[name])) return true;
+export function agreeInFeature(name: AgreementFeature, first: Features, second: Features): boolean {
+  if (!hasConflict(first[name], second[name])) return true;
   const values = [first[name], second[name]];
   if (values.includes("loc")) return values.includes("gen") || values.includes("abl");
   return values.includes("du") && values.includes("pl");
@@ -28,7 +28,7 @@ export function createAgreement(
     rule: "agreement",
     tokenIndex,
     otherIndex,
-    isSatisfied: (token, other) => names.every((name) => agreeIn(name, token, other)),
+    isSatisfied: (token, other) => names.every((name) => agreeInFeature(name, token, other)),
   };
 }
 

@@ -1,7 +1,7 @@
 // Rules that are the same in both languages once an engine names its pronouns.
 import type { FeatureValue } from "../codes";
 import type { WordClaim } from "../types";
-import { createAgreement, differ, isFiniteVerb } from "./constraints";
+import { createAgreement, hasConflict, isFiniteVerb } from "./constraints";
 import type { LanguageEngine, SyntaxRule } from "./language-engine";
 import { findHead, findPredicateNoun, isCoordinated, type IndexedClaim } from "./tree";
 
@@ -68,7 +68,7 @@ export function createPersonRule(
         rule: "subject_verb",
         tokenIndex: head.index,
         otherIndex: index,
-        isSatisfied: (verb) => !differ(verb.person, person),
+        isSatisfied: (verb) => !hasConflict(verb.person, person),
       },
     ];
   };

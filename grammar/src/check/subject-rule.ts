@@ -1,10 +1,10 @@
 import { startsWithCapital } from "../text/characters";
 import type { WordClaim } from "../types";
 import {
-  agreeIn,
+  agreeInFeature,
   createAgreement,
   createCaseConstraint,
-  differ,
+  hasConflict,
   isFiniteVerb,
 } from "./constraints";
 import type { Constraint, LanguageEngine, SyntaxRule } from "./language-engine";
@@ -46,11 +46,11 @@ function createFiniteConstraint(
       const needsThirdPerson = subject.pos === "noun" && subject.case === "nom" && !isNumberFree;
       // Writers may name themselves: Themistocles veni ad te.
       const isSpeaker = verb.person === "1" && startsWithCapital(subject.lemma);
-      if (needsThirdPerson && !isSpeaker && verb.mood !== "imp" && differ(verb.person, "3"))
+      if (needsThirdPerson && !isSpeaker && verb.mood !== "imp" && hasConflict(verb.person, "3"))
         return false;
       return (
         isNumberFree ||
-        agreeIn("number", subject, verb) ||
+        agreeInFeature("number", subject, verb) ||
         engine.allowsNumberMismatch(subject, verb)
       );
     },

@@ -52,7 +52,7 @@ export function addAccentMark(word: string, syllableIndex: number, mark: string)
  * Accents an unaccented word on the syllable at `preferredIndex`, or as near to it as the ultima
  * allows. A long ultima takes the circumflex.
  */
-export function placeAccent(word: string, preferredIndex: number, isOptative = false): string {
+export function assignAccent(word: string, preferredIndex: number, isOptative = false): string {
   const nuclei = listNuclei(word);
   const ultimaIndex = nuclei.length - 1;
   const isUltimaLong = hasLongUltima(word, isOptative);
@@ -65,5 +65,5 @@ export function placeAccent(word: string, preferredIndex: number, isOptative = f
 
 /** Corrects the accent of a word whose ending has changed: ἄνθρωπου becomes ἀνθρώπου. */
 export function adjustAccent(word: string): string {
-  return placeAccent(removeAccent(word), listNuclei(word).findIndex(hasAccent));
+  return assignAccent(removeAccent(word), listNuclei(word).findIndex(hasAccent));
 }

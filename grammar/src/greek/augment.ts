@@ -1,5 +1,5 @@
 // Augment and reduplication, on unaccented decomposed stems without prefixes.
-import { decompose, startsWithVowel } from "./spelling";
+import { decomposeWord, startsWithVowel } from "./spelling";
 
 /** Each initial vowel with its augments, the regular one first. Diphthongs precede vowels. */
 const TEMPORAL_AUGMENTS = Object.entries({
@@ -21,8 +21,8 @@ const TEMPORAL_AUGMENTS = Object.entries({
   η: "η",
   ω: "ω εω",
 }).map(([vowel, augments]) => ({
-  vowel: decompose(vowel),
-  augments: augments.split(" ").map(decompose),
+  vowel: decomposeWord(vowel),
+  augments: augments.split(" ").map(decomposeWord),
 }));
 
 function splitBreathing(stem: string): [breathing: string, rest: string] {

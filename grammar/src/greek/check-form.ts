@@ -13,7 +13,7 @@ import {
 import { isSuppletiveForm, listFeaturesByUse } from "./conventions";
 import { listSpellings, type Spelling } from "./elision";
 import { type Entry, type Match, matchEntries, PRECISION } from "./entry";
-import { canEndingCarryClaim } from "./possible-endings";
+import { canEndingExpressClaim } from "./possible-endings";
 import {
   convertToReadings,
   isListedForm,
@@ -104,7 +104,7 @@ function followsOtherConvention(claim: WordClaim, matches: Match[]): boolean {
 }
 
 /** The verdict on a word that is none of the forms known or guessed for its claimed lemma. */
-function judgeUnmatchedClaim(
+function evaluateUnmatchedClaim(
   claim: WordClaim,
   listedEntries: Entry[],
   spellings: Spelling[],
@@ -117,7 +117,7 @@ function judgeUnmatchedClaim(
   if (isListedForm(claim.surface) || isUnrelated) {
     return { verdict: "contradicted", rule: "lemma" };
   }
-  return canEndingCarryClaim(claim, spellings)
+  return canEndingExpressClaim(claim, spellings)
     ? { verdict: "unchecked" }
     : { verdict: "contradicted", rule: "form" };
 }
@@ -169,5 +169,5 @@ export function checkForm(claim: WordClaim): FormCheck {
     ({ entry, precision }) => entries.includes(entry) || precision === PRECISION.exact,
   );
   if (hasOtherReading) return { verdict: "contradicted", rule: "form", lemmaReadings, lexeme };
-  return { ...judgeUnmatchedClaim(claim, listedEntries, spellings), lemmaReadings, lexeme };
+  return { ...evaluateUnmatchedClaim(claim, listedEntries, spellings), lemmaReadings, lexeme };
 }

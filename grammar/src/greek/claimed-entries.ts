@@ -13,7 +13,7 @@ import { guessAdjectiveInflections, guessNounInflections } from "./paradigm/gues
 import { guessVerbInflections } from "./paradigm/guess-verb";
 import { parseModelParadigm } from "./paradigm/model-paradigm";
 import { searchLexicon } from "./readings";
-import { decompose, dropLetters, getLetters } from "./spelling";
+import { decomposeWord, dropLetters, getLetters } from "./spelling";
 import { createWordKey } from "./word-key";
 
 /** Grammars draw the lines within each group differently, so any label of it is accepted. */
@@ -132,13 +132,16 @@ function addOtherGender(match: Match): Match[] {
 
 /** The matches of `spellings` under every regular inflection that the claimed lemma may have. */
 export function matchGuessedEntries(claim: WordClaim, spellings: Spelling[]): Match[] {
-  const lemma = decompose(createLookupKey("grc", claim.lemma)).replace(UNCONTRACTED_ENDING, "ουσ");
+  const lemma = decomposeWord(createLookupKey("grc", claim.lemma)).replace(
+    UNCONTRACTED_ENDING,
+    "ουσ",
+  );
   const lexeme = createClaimedLexeme(claim);
   const createEntries = (inflections: Inflection[]): Entry[] =>
     inflections.map((inflection) => createEntry(lexeme, inflection));
 
   if (claim.pos === "verb") {
-    // The guesses differ only in the place of the augment, so the first that matches will do.
+    // The guesses differ only in the position of the augment, so the first match is enough.
     for (const inflection of guessVerbInflections(lemma)) {
       const matches = matchEntries(createEntries([inflection]), spellings);
       if (matches.length > 0) return matches;

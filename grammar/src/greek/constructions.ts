@@ -1,5 +1,5 @@
 // Constructions in which good Greek breaks a rule of agreement or government.
-import { agreeIn } from "../check/constraints";
+import { agreeInFeature } from "../check/constraints";
 import type { Violation } from "../check/language-engine";
 import { isSubjectPredicate } from "../check/tree";
 import type { CheckRule } from "../codes";
@@ -27,8 +27,8 @@ const isNominativeWithVocative: Construction = ({ token: { claim }, other }) =>
   claim.case === "nom" &&
   claim.pos !== "noun" &&
   other.claim.function === "vocazione" &&
-  agreeIn("gender", claim, other.claim) &&
-  agreeIn("number", claim, other.claim);
+  agreeInFeature("gender", claim, other.claim) &&
+  agreeInFeature("number", claim, other.claim);
 
 /** ταῦτα ἀκούσας καὶ τῶν πολεμίων προσιόντων */
 const isCoordinatedAbsolute: Construction = ({ token, other }) =>

@@ -4,7 +4,7 @@ import { getAccentPosition } from "./accent";
 import { type Match, PRECISION } from "./entry";
 import { inflectGreek } from "./inflect";
 import { isListedForm, searchLexicon } from "./readings";
-import { capitalize, compose, decompose, isCapitalized, NUCLEUS_SOURCE } from "./spelling";
+import { capitalize, composeWord, decomposeWord, isCapitalized, NUCLEUS_SOURCE } from "./spelling";
 
 /** Crases that the rules below cannot find, or would resolve to a rarer pair. */
 const FIXED_CRASES = new Map(
@@ -65,7 +65,7 @@ const ORIGINAL_VOWELS = new Map(
     οι: "οι ι",
     αι: "αι ι",
     αυ: "αυ ευ υ",
-  }).map(([vowel, originals]) => [decompose(vowel), decompose(originals).split(" ")]),
+  }).map(([vowel, originals]) => [decomposeWord(vowel), decomposeWord(originals).split(" ")]),
 );
 
 const CORONIS = /^[κχτθ][αεηιουω]{1,2}(\u0313|\u0314)/;
@@ -104,14 +104,14 @@ function searchSecondWord(word: string): Match[] {
 
 /** Resolves a crasis of καί or of an article in τ-. A rough breathing shows as χ or θ. */
 function resolveCrasis(key: string): string[] | undefined {
-  const parts = CRASIS_PARTS.exec(decompose(key));
+  const parts = CRASIS_PARTS.exec(decomposeWord(key));
   if (parts === null) return undefined;
   const [, consonant = "", letters = "", accent = "", subscript = "", rest = ""] = parts;
   const vowel = letters + subscript;
   const breathing = /[χθ]/.test(consonant) ? "h" : "";
   const candidates = (ORIGINAL_VOWELS.get(vowel) ?? [vowel]).map((original) => {
     const isShort = /^[αεο]$/.test(original) && getAccentPosition(letters + accent) === 0;
-    return compose(breathing + original + (isShort ? "\u0301" : accent) + rest);
+    return composeWord(breathing + original + (isShort ? "\u0301" : accent) + rest);
   });
   // An unknown word after καί is most often an augmented verb, and after τοὐ- starts with ἐ or ὀ.
   const isEpsilonLikelier = vowel === "ου" || (vowel === "α" && /(εν?|σαν|το|θη)$/.test(rest));

@@ -2,7 +2,7 @@ import { memoizeBounded } from "../bounded-cache";
 import { ACUTE } from "../text/diacritics";
 import { createLookupKey, ELISION_MARK } from "../text/lookup-key";
 import { countSyllables, getAccentPosition, hasAccent, removeAccent } from "./accent";
-import { compose, decompose, getLetters } from "./spelling";
+import { composeWord, decomposeWord, getLetters } from "./spelling";
 import { foldSpelling } from "./word-key";
 
 /** One word that a surface may stand for. `key` is as `createWordKey` gives it. */
@@ -35,7 +35,7 @@ function restoreElidedVowel(stem: string): string[] {
 
 /** The words behind a surface: itself, or each word that could be elided or contracted to it. */
 export const listSpellings = memoizeBounded((surface): Spelling[] => {
-  const word = decompose(createLookupKey("grc", surface));
+  const word = decomposeWord(createLookupKey("grc", surface));
   let fullForms: string[] = [];
   if (word.endsWith(ELISION_MARK)) {
     const stem = word.slice(0, -1);
@@ -44,12 +44,12 @@ export const listSpellings = memoizeBounded((surface): Spelling[] => {
     // Aphaeresis: ποῦ ’στι, ὦ ’γαθέ.
     fullForms = ["ε", `ε${ACUTE}`, "α", `α${ACUTE}`].map((vowel) => vowel + word.slice(1));
   }
-  if (fullForms.length > 0) return fullForms.map((form) => createSpelling(form, compose(form)));
+  if (fullForms.length > 0) return fullForms.map((form) => createSpelling(form, composeWord(form)));
 
   // The ο of πρό contracts with the augment: προὔλεγον.
   const uncontracted = word.replace(/^πρου(?!\u0308)/, "προε");
   const spelling = createSpelling(word);
   return uncontracted === word
     ? [spelling]
-    : [spelling, createSpelling(uncontracted, compose(uncontracted))];
+    : [spelling, createSpelling(uncontracted, composeWord(uncontracted))];
 });

@@ -2,7 +2,7 @@ import type { Features } from "../codes";
 import { parseTag } from "../tags";
 import { adjustAccent, hasAccent, removeAccent } from "./accent";
 import * as nouns from "./endings/nouns";
-import { decompose, dropLetters } from "./spelling";
+import { decomposeWord, dropLetters } from "./spelling";
 
 /**
  * Rows of a school table, keyed by the tag that their cells share ("m/f sg" is two rows). In a cell:
@@ -60,7 +60,7 @@ function getColumns(row: Features): string[] {
 
 function parseCell(key: string, cell: string): Ending[] {
   return parseVariants(cell).flatMap(({ text, isRare }) =>
-    expandMovableNu(decompose(text)).flatMap((form) =>
+    expandMovableNu(decomposeWord(text)).flatMap((form) =>
       expandRowKey(key).map((features) => ({ text: form, features, isRare })),
     ),
   );
@@ -78,7 +78,7 @@ function declineSuffix(key: string, suffix: string, table: EndingTable): Ending[
 }
 
 function declineParticiple(key: string, row: string): Ending[] {
-  const [masculine = "", feminine, neuter = "", genitive = ""] = row.split(" ").map(decompose);
+  const [masculine = "", feminine, neuter = "", genitive = ""] = row.split(" ").map(decomposeWord);
   if (feminine === undefined) {
     const suffix = dropLetters(masculine, 2);
     return [

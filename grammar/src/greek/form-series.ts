@@ -7,7 +7,7 @@ import {
   hasAccent,
   isLongNucleus,
   listNuclei,
-  placeAccent,
+  assignAccent,
   removeAccent,
 } from "./accent";
 import type { Ending } from "./ending-table";
@@ -81,11 +81,11 @@ export function buildForm(series: FormSeries, ending: Ending): string {
   const stemSyllableCount = countSyllables(stem);
   const prefixSyllableCount = stemSyllableCount - countSyllables(accent.simpleStem);
   if (mood === "inf" || mood === "part") {
-    return placeAccent(word, Math.max(stemSyllableCount - 1, prefixSyllableCount));
+    return assignAccent(word, Math.max(stemSyllableCount - 1, prefixSyllableCount));
   }
   // The aorist imperative in -οῦ keeps its accent after a monosyllable: προσθοῦ, but ἀπόθου.
   if (mood === "imp" && tense === "aor" && ending.text === "ου" && stemSyllableCount === 1) {
-    return placeAccent(word, 1);
+    return assignAccent(word, 1);
   }
-  return placeAccent(word, prefixSyllableCount - (accent.isAugmented ? 0 : 1), mood === "opt");
+  return assignAccent(word, prefixSyllableCount - (accent.isAugmented ? 0 : 1), mood === "opt");
 }

@@ -109,7 +109,7 @@ describe("the table of a verb", () => {
     expect(listForms(getInflection(lemma), tag).join(" ")).toBe(expected);
   });
 
-  it("omits a middle that the lexicon does not vouch for", () => {
+  it("omits a middle that the lexicon does not mark", () => {
     expect(listForms(getInflection("ἀκούω"), "aor mid", "ἀκούσομαι")).toEqual([]);
   });
 

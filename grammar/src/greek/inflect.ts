@@ -5,7 +5,7 @@ import type { InflectedForm, Inflection } from "../types";
 import { countSyllables, getAccentPosition, hasLongUltima, listNuclei } from "./accent";
 import { buildForm, type FormSeries, getCellFeatures, isCellReplaced } from "./form-series";
 import { buildSeries, isNumberInUse } from "./lemma-series";
-import { capitalize, compose, getLetters, removeLengthMarks } from "./spelling";
+import { capitalize, composeWord, getLetters, removeLengthMarks } from "./spelling";
 import { createWordKey, foldSpelling } from "./word-key";
 
 /** True when the form would have a circumflex if the stem's last α, ι or υ were long. */
@@ -49,7 +49,7 @@ export function inflectGreek(inflection: Inflection, attestedForm = ""): Inflect
         continue;
       }
       if (hasCommonGender) delete features.gender;
-      const lowerCase = compose(removeLengthMarks(form));
+      const lowerCase = composeWord(removeLengthMarks(form));
       const written = traits.includes("proper") ? capitalize(lowerCase) : lowerCase;
       const endingStart = written.length - getLetters(ending.text).length;
       forms.set(`${formatTag(features)} ${written}`, {

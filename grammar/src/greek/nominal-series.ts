@@ -7,7 +7,7 @@ import * as adjectives from "./endings/adjectives";
 import * as nouns from "./endings/nouns";
 import * as pronouns from "./endings/pronouns";
 import type { FormSeries } from "./form-series";
-import { decompose, dropLetters } from "./spelling";
+import { decomposeWord, dropLetters } from "./spelling";
 
 /** The tables of a pattern, keyed by the features that each adds to its cells. */
 type NominalPattern = Record<string, EndingTable>;
@@ -127,11 +127,11 @@ export function buildNominalSeries(
   { stems, traits }: Inflection,
 ): FormSeries[] {
   const positive = parseVariants(stems.stem).flatMap(({ text, isRare }) =>
-    declineStem(patternId, decompose(text), {
+    declineStem(patternId, decomposeWord(text), {
       features: {},
       isRare,
       isContracted: traits.includes("contracted"),
-      feminineStem: stems.feminine && decompose(stems.feminine),
+      feminineStem: stems.feminine && decomposeWord(stems.feminine),
     }),
   );
   const degrees = [
@@ -140,7 +140,7 @@ export function buildNominalSeries(
   ] as const;
   const compared = degrees.flatMap(([degree, nominatives]) =>
     parseVariants(nominatives).flatMap(({ text, isRare }) =>
-      declineDegree(decompose(text), {
+      declineDegree(decomposeWord(text), {
         features: { degree },
         isRare: isRare || !traits.includes("gradable"),
       }),

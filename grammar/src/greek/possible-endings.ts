@@ -26,7 +26,7 @@ function hasMatchingEnding(series: FormSeries, cell: Features, spellings: Spelli
 }
 
 /** False when no word, whatever its stem, has the claimed features with such an ending. */
-export function canEndingCarryClaim(claim: WordClaim, spellings: Spelling[]): boolean {
+export function canEndingExpressClaim(claim: WordClaim, spellings: Spelling[]): boolean {
   const { mood, tense, person, case: claimedCase, number } = claim;
   if (mood === undefined && claimedCase === undefined) return true;
   const isVerb = claim.pos === "verb";

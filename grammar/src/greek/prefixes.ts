@@ -1,5 +1,5 @@
 // Verbal prefixes, on decomposed words (see spelling.ts).
-import { compose, decompose, joinParts, startsWithVowel } from "./spelling";
+import { composeWord, decomposeWord, joinParts, startsWithVowel } from "./spelling";
 
 /** Each prefix, with every spelling that `attachPrefix` can give it. */
 const PREFIX_SPELLINGS: [prefix: string, spellings: string[]][] = [
@@ -107,12 +107,12 @@ export function detachPrefixes(verb: PrefixSplit, form: string): PrefixSplit {
 /** How `Inflection.stems` stores a split of the present. */
 export function formatPrefixSplit({ prefixes, base }: PrefixSplit): Record<string, string> {
   if (prefixes.length === 0) return {};
-  return { prefixes: prefixes.map(compose).join(" "), base: compose(base) };
+  return { prefixes: prefixes.map(composeWord).join(" "), base: composeWord(base) };
 }
 
 export function parsePrefixSplit(stems: Record<string, string>): PrefixSplit {
   return {
-    prefixes: stems.prefixes?.split(" ").map(decompose) ?? [],
-    base: decompose(stems.base ?? stems.present?.split("/")[0] ?? ""),
+    prefixes: stems.prefixes?.split(" ").map(decomposeWord) ?? [],
+    base: decomposeWord(stems.base ?? stems.present?.split("/")[0] ?? ""),
   };
 }

@@ -7,7 +7,7 @@ import * as perfects from "./endings/perfects";
 import * as presents from "./endings/presents";
 import type { Conjugation } from "./endings/presents";
 import { detachPrefixes, type PrefixSplit } from "./prefixes";
-import { decompose, dropLetters, getLetters } from "./spelling";
+import { decomposeWord, dropLetters, getLetters } from "./spelling";
 
 /** `pattern` is tested on bare letters, and its first group captures the ending. */
 type PartRule = readonly [pattern: RegExp, conjugation: Conjugation];
@@ -126,7 +126,7 @@ export function parsePrincipalPart(
   getRules: (form: string) => PartRule[],
 ): PrincipalPart[] {
   return parseVariants(cell).flatMap(({ text, isRare }) => {
-    const [form = "", givenStem] = text.split(/ \(|-\)/).map(decompose);
+    const [form = "", givenStem] = text.split(/ \(|-\)/).map(decomposeWord);
     const letters = getLetters(form);
     for (const [pattern, conjugation] of getRules(form)) {
       const ending = pattern.exec(letters)?.[1];

@@ -6,7 +6,7 @@ import { ACUTE, DIAERESIS, ROUGH_BREATHING, SMOOTH_BREATHING } from "../text/dia
 export const NUCLEUS_SOURCE = "(?:[αεου]ι(?!\u0308)|[αεηο]υ(?!\u0308)|[αεηιουω])";
 const INITIAL_NUCLEUS = new RegExp(`^(h?)(${NUCLEUS_SOURCE})`);
 
-export function decompose(written: string): string {
+export function decomposeWord(written: string): string {
   const text = written.toLowerCase().normalize("NFD");
   const isRough = /^[αεηιουω]{1,2}\u0304?\u0314/.test(text);
   const word = text
@@ -16,8 +16,8 @@ export function decompose(written: string): string {
   return isRough ? `h${word}` : word;
 }
 
-/** The inverse of `decompose`. Length marks are kept. */
-export function compose(word: string): string {
+/** The inverse of `decomposeWord`. Length marks are kept. */
+export function composeWord(word: string): string {
   return word
     .replace(
       INITIAL_NUCLEUS,

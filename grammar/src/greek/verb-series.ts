@@ -19,7 +19,7 @@ import {
   selectFutureRule,
   SIGMATIC_FUTURE,
 } from "./principal-parts";
-import { decompose, dropLetters } from "./spelling";
+import { decomposeWord, dropLetters } from "./spelling";
 
 type Tense = FeatureValue<"tense">;
 
@@ -134,7 +134,7 @@ function listPluperfectStems(stem: string): string[] {
 
 function buildPerfectSystem({ stems, traits, split }: Verb): FormSeries[] {
   const middleRules = listPerfectMiddleRules(
-    decompose(parseVariants(stems.present)[0]?.text ?? ""),
+    decomposeWord(parseVariants(stems.present)[0]?.text ?? ""),
   );
   const actives = parsePrincipalPart(stems.perfect, split, () => PERFECT_RULES);
   const others = [
@@ -204,7 +204,7 @@ function buildPassiveSystem(verb: Verb): FormSeries[] {
 function buildVerbalAdjectives({ stems, traits }: Verb, passives: PrincipalPart[]): FormSeries[] {
   if (stems.verbalAdjective !== undefined) {
     return parseVariants(stems.verbalAdjective).flatMap(({ text, isRare }) =>
-      declineVerbalAdjectives(dropLetters(decompose(text), 3), isRare),
+      declineVerbalAdjectives(dropLetters(decomposeWord(text), 3), isRare),
     );
   }
   return passives
@@ -222,7 +222,7 @@ function buildVerbalAdjectives({ stems, traits }: Verb, passives: PrincipalPart[
 export function buildVerbSeries(inflection: Inflection): FormSeries[] {
   const { pattern, stems } = inflection;
   const split = parsePrefixSplit(stems);
-  const lemma = decompose(parseVariants(stems.present)[0]?.text ?? "");
+  const lemma = decomposeWord(parseVariants(stems.present)[0]?.text ?? "");
   const presents = parsePrincipalPart(stems.present, split, (form) => {
     const presentRule = PRESENT_RULES[form === lemma ? pattern : (findPresentPattern(form) ?? "")];
     return presentRule ? [presentRule.rule] : [];

@@ -1,5 +1,5 @@
 import { createLookupKey } from "../text/lookup-key";
-import { decompose } from "./spelling";
+import { decomposeWord } from "./spelling";
 
 /** Attic spellings and the common ones that they are looked up by. */
 const SPELLING_VARIANTS: [RegExp, string][] = [
@@ -22,5 +22,5 @@ export function foldSpelling(word: string): string {
 
 /** What a written word is compared by: decomposed, with its accent and rough breathing. */
 export function createWordKey(written: string): string {
-  return foldSpelling(decompose(createLookupKey("grc", written)));
+  return foldSpelling(decomposeWord(createLookupKey("grc", written)));
 }

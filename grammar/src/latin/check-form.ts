@@ -67,7 +67,7 @@ function hasSameCell(matches: Match[], { ending: { features } }: Match): boolean
 }
 
 /** Undefined when `matches` is empty, so that the next source of forms can be tried. */
-function judgeMatches(claim: WordClaim, matches: Match[]): FormCheck | undefined {
+function evaluateMatches(claim: WordClaim, matches: Match[]): FormCheck | undefined {
   const fitting = matches.filter((match) => fitsClaim(claim, match));
   const entry = selectEntry(
     claim,
@@ -98,7 +98,7 @@ function checkByLemmaAlone(claim: WordClaim): FormCheck | undefined {
   const paradigms = guessParadigms(claim.pos, claim.lemma).map((paradigm) =>
     paradigm.endsWith("n.") ? paradigm : paradigm + genderLabel,
   );
-  const check = judgeMatches(claim, matchParadigms(claim, paradigms));
+  const check = evaluateMatches(claim, matchParadigms(claim, paradigms));
   const isTableCertain =
     check?.verdict === "confirmed" &&
     UNAMBIGUOUS_PATTERNS.includes(check.lexeme.inflection?.pattern ?? "");
@@ -106,7 +106,9 @@ function checkByLemmaAlone(claim: WordClaim): FormCheck | undefined {
 }
 
 function checkByClaimedParadigm(claim: WordClaim): FormCheck | undefined {
-  return claim.paradigm ? judgeMatches(claim, matchParadigms(claim, [claim.paradigm])) : undefined;
+  return claim.paradigm
+    ? evaluateMatches(claim, matchParadigms(claim, [claim.paradigm]))
+    : undefined;
 }
 
 /** A derived word keeps its claimed lemma: the noun Aquitani, though listed under Aquitanus. */
@@ -124,7 +126,7 @@ function selectShownLexeme(claim: WordClaim, lexeme: Lexeme): Lexeme {
 /** Takes the forms of the lemma from the lexicon, else its claimed paradigm, else its ending. */
 export function checkLatinForm(claim: WordClaim): FormCheck {
   const entries = findLemmaEntries(claim);
-  const lexiconCheck = judgeMatches(claim, findEntryMatches(claim, entries));
+  const lexiconCheck = evaluateMatches(claim, findEntryMatches(claim, entries));
   if (lexiconCheck?.verdict === "confirmed")
     return { ...lexiconCheck, lexeme: selectShownLexeme(claim, lexiconCheck.lexeme) };
 

@@ -1,4 +1,4 @@
-import { createCaseConstraint, differ, isFiniteVerb } from "../check/constraints";
+import { createCaseConstraint, hasConflict, isFiniteVerb } from "../check/constraints";
 import type { Case, LanguageEngine, Mood, SyntaxRule } from "../check/language-engine";
 import { createPersonRule, createRelativeRule } from "../check/pronoun-rules";
 import { findDependents, findHead, hasPreposition } from "../check/tree";
@@ -104,7 +104,7 @@ const constrainCompoundForm: SyntaxRule = (claim, index, claims) => {
       tokenIndex: participle.index,
       otherIndex: index,
       isSatisfied: (token, verb) =>
-        !differ(token.case, "nom") && !differ(token.number, verb.number),
+        !hasConflict(token.case, "nom") && !hasConflict(token.number, verb.number),
     },
   ];
 };

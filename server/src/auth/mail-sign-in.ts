@@ -65,7 +65,7 @@ export async function sendSignInMail(
   }
 }
 
-/** Spends the challenge and signs its address in. Returns null if it is expired or already spent. */
+/** Consumes the challenge and signs its address in. Returns null if it is expired or consumed. */
 function redeemChallenge(database: Database, linkTokenHash: string): Promise<Session | null> {
   return runTransaction(database, async (transaction) => {
     const [challenge] = await transaction

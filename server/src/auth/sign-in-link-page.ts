@@ -8,7 +8,7 @@ const querySchema = z.object({ token: z.string().max(200).default("") });
 
 /**
  * Mail clients do not open an app's URL scheme, so the mailed link leads to this page, which does.
- * It never looks the token up: a mail scanner that follows the link spends nothing.
+ * It never looks the token up: a mail scanner that follows the link does not consume it.
  */
 export function addSignInLinkPage(app: FastifyInstance, appVerifyUrl: string): void {
   app.get<{ Querystring: z.output<typeof querySchema> }>(

@@ -3,7 +3,7 @@ import type { JobQueue } from "../generation/job-queue";
 import { MIGRATIONS_DIRECTORY } from "../migrations-directory";
 import type { Database } from "./database";
 
-/** Processes that start together take turns under an advisory lock. */
+/** An advisory lock serializes processes that start together. */
 export async function migrateDatabase(database: Database, jobQueue: JobQueue): Promise<void> {
   const lockClient = await database.$client.connect();
   try {

@@ -17,19 +17,21 @@ export function createProgressWriter(
   passage: PassageRow,
 ): (sentence: GeneratedSentence) => void {
   const latestByIndex = new Map<number, GeneratedSentence>();
-  let stored = new Set<GeneratedSentence>();
+  let storedSentences = new Set<GeneratedSentence>();
 
   async function writeProgress(): Promise<void> {
-    const latest = [...latestByIndex.values()];
-    const unstored =
-      passage.countedWeek === null ? latest.filter((sentence) => !stored.has(sentence)) : [];
+    const latestSentences = [...latestByIndex.values()];
+    const unstoredSentences =
+      passage.countedWeek === null
+        ? latestSentences.filter((sentence) => !storedSentences.has(sentence))
+        : [];
     const progress = {
-      sentenceCount: passage.progress?.sentenceCount ?? latest.length,
-      translatedCount: latest.length,
-      analyzedCount: latest.filter((sentence) => sentence.analysis).length,
+      sentenceCount: passage.progress?.sentenceCount ?? latestSentences.length,
+      translatedCount: latestSentences.length,
+      analyzedCount: latestSentences.filter((sentence) => sentence.analysis).length,
     };
     await writeIfRunExists(database, run, async (transaction) => {
-      for (const sentence of unstored) {
+      for (const sentence of unstoredSentences) {
         await transaction
           .update(sentences)
           .set(toSentenceContent(sentence))
@@ -37,7 +39,7 @@ export function createProgressWriter(
       }
       await revisePassage(transaction, passage, { progress });
     });
-    stored = new Set(latest);
+    storedSentences = new Set(latestSentences);
   }
 
   // A failed write is covered by the next one, or by the final one that stores the whole output.

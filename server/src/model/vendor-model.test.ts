@@ -21,7 +21,7 @@ function createErrorReply(status: number, type: string, retryAfter = "0") {
 }
 
 /** The last of `replies` repeats. */
-async function setUp(provider: string, replies: EndpointReply[], settings = {}) {
+async function setUpModel(provider: string, replies: EndpointReply[], settings = {}) {
   const endpoint = await startModelEndpoint((_, index) => replies[index] ?? replies.at(-1)!);
   onTestFinished(endpoint.close);
   const model = createVendorModel(
@@ -53,12 +53,12 @@ async function setUp(provider: string, replies: EndpointReply[], settings = {}) 
 
 describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) => {
   it("streams the answer", async () => {
-    const { readChunks } = await setUp(provider, [ANSWER]);
+    const { readChunks } = await setUpModel(provider, [ANSWER]);
     expect(await readChunks()).toEqual(ANSWER.chunks);
   });
 
   it("sends the prompt and the key", async () => {
-    const { readChunks, requests } = await setUp(provider, [ANSWER]);
+    const { readChunks, requests } = await setUpModel(provider, [ANSWER]);
     await readChunks();
     expect(requests[0]).toMatchObject({
       system: "Traduci.",
@@ -71,7 +71,7 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
   });
 
   it("sends the JSON schema and streams the JSON as text", async () => {
-    const { readChunks, requests } = await setUp(provider, [{ chunks: ['{"score"', ":90}"] }]);
+    const { readChunks, requests } = await setUpModel(provider, [{ chunks: ['{"score"', ":90}"] }]);
     expect((await readChunks({ jsonSchema: JSON_SCHEMA })).join("")).toBe('{"score":90}');
     expect(requests[0].body).toMatchObject(
       provider === "anthropic"
@@ -81,14 +81,16 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
   });
 
   it("leaves an answer that is not JSON to the validator", async () => {
-    const { readChunks } = await setUp(provider, [{ chunks: ["Ecco: ", '{"score":90}', " fine"] }]);
+    const { readChunks } = await setUpModel(provider, [
+      { chunks: ["Ecco: ", '{"score":90}', " fine"] },
+    ]);
     expect((await readChunks({ jsonSchema: JSON_SCHEMA })).join("")).toBe(
       'Ecco: {"score":90} fine',
     );
   });
 
   it("reports token usage", async () => {
-    const { readChunks } = await setUp(provider, [ANSWER]);
+    const { readChunks } = await setUpModel(provider, [ANSWER]);
     const onUsage = vi.fn();
     await readChunks({ onUsage });
     expect(onUsage.mock.calls).toEqual([
@@ -102,7 +104,7 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
     ["overload", "interrupted"],
     ["disconnect", "interrupted"],
   ] as const)("reports a stream that ends in %s as %s", async (ending, reason) => {
-    const { readChunks } = await setUp(provider, [{ ...ANSWER, ending }]);
+    const { readChunks } = await setUpModel(provider, [{ ...ANSWER, ending }]);
     await expect(readChunks()).rejects.toMatchObject({ name: "ModelError", reason });
   });
 
@@ -110,12 +112,12 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
     ["before the headers", "hang"],
     ["in mid-stream", { ...ANSWER, ending: "hang" }],
   ])("times out when the endpoint hangs %s", async (_, reply) => {
-    const { readChunks } = await setUp(provider, [reply], SHORT_TIMEOUT);
+    const { readChunks } = await setUpModel(provider, [reply], SHORT_TIMEOUT);
     await expect(readChunks()).rejects.toMatchObject({ reason: "timeout" });
   });
 
   it("retries a 429", async () => {
-    const { readChunks } = await setUp(provider, [
+    const { readChunks } = await setUpModel(provider, [
       createErrorReply(429, "rate_limit_error"),
       ANSWER,
     ]);
@@ -124,7 +126,9 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
 
   it("neither retries nor times out while Retry-After runs", async () => {
     const reply = createErrorReply(429, "rate_limit_error", "50");
-    const { readChunks, requests } = await setUp(provider, [reply], { MODEL_TIMEOUT_SECONDS: "2" });
+    const { readChunks, requests } = await setUpModel(provider, [reply], {
+      MODEL_TIMEOUT_SECONDS: "2",
+    });
     const controller = new AbortController();
     const outcome = readChunks({ signal: controller.signal }).catch((error) => error);
     // Longer than both the timeout and the SDK's default backoff of 2 s.
@@ -140,8 +144,8 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
     [429, "insufficient_quota", "credit_exhausted", 1],
     [402, "billing_error", "credit_exhausted", 1],
     [401, "authentication_error", "bad_request", 1],
-  ])("reports a lasting %i %s as %s after %i requests", async (status, type, reason, count) => {
-    const { readChunks, requests } = await setUp(provider, [createErrorReply(status, type)]);
+  ])("reports a persistent %i %s as %s after %i requests", async (status, type, reason, count) => {
+    const { readChunks, requests } = await setUpModel(provider, [createErrorReply(status, type)]);
     await expect(readChunks()).rejects.toMatchObject({
       reason,
       message: expect.stringContaining(type),
@@ -152,14 +156,16 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
   it("keeps the prompt out of the error and the console", async () => {
     const consoleError = vi.spyOn(console, "error");
     onTestFinished(() => consoleError.mockRestore());
-    const { readChunks } = await setUp(provider, [createErrorReply(400, "invalid_request_error")]);
+    const { readChunks } = await setUpModel(provider, [
+      createErrorReply(400, "invalid_request_error"),
+    ]);
     const error = await readChunks().catch((reason) => reason);
     expect(inspect(error, { depth: null })).not.toContain("Gallia");
     expect(consoleError).not.toHaveBeenCalled();
   });
 
   it("closes the connection when the caller stops reading", async () => {
-    const { startCall, requests } = await setUp(provider, [{ ...ANSWER, ending: "hang" }]);
+    const { startCall, requests } = await setUpModel(provider, [{ ...ANSWER, ending: "hang" }]);
     const iterator = startCall()[Symbol.asyncIterator]();
     await iterator.next();
     await iterator.return!();
@@ -168,14 +174,14 @@ describe.each(["openai-compatible", "anthropic"])("the %s client", (provider) =>
 });
 
 it("asks Anthropic to cache the system prompt", async () => {
-  const { readChunks, requests } = await setUp("anthropic", [ANSWER]);
+  const { readChunks, requests } = await setUpModel("anthropic", [ANSWER]);
   await readChunks();
   expect(requests[0].body.system).toMatchObject([{ cache_control: { type: "ephemeral" } }]);
 });
 
 it("sends the configured reasoning effort", async () => {
   const settings = { MODEL_REASONING_EFFORT: "low" };
-  const { readChunks, requests } = await setUp("openai-compatible", [ANSWER], settings);
+  const { readChunks, requests } = await setUpModel("openai-compatible", [ANSWER], settings);
   await readChunks();
   expect(requests[0].body.reasoning_effort).toBe("low");
 });

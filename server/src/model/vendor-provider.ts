@@ -8,7 +8,7 @@ type RequestBody = Record<string, unknown>;
 
 const OPENAI_HOST_PATTERN = /\.openai(\.azure)?\.com$/;
 
-/** OpenAI's reasoning models reject `max_tokens`; many other endpoints know no other name. */
+/** OpenAI's reasoning models reject `max_tokens`; many other endpoints accept only that name. */
 export function adaptRequestBody(baseUrl: string, body: RequestBody): RequestBody {
   if (!OPENAI_HOST_PATTERN.test(new URL(baseUrl).hostname)) return body;
   const { max_tokens, ...otherFields } = body;

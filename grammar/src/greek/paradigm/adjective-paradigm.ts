@@ -1,7 +1,7 @@
 import type { Inflection } from "../../types";
 import { getAccentPosition, isLongNucleus, listNuclei, removeAccent } from "../accent";
 import { type NominalPatternId, retractStemAccent } from "../nominal-series";
-import { compose, dropLetters, getLetters } from "../spelling";
+import { composeWord, dropLetters, getLetters } from "../spelling";
 import {
   buildAccusativeInNu,
   buildDativePlural,
@@ -102,7 +102,7 @@ function buildComparison(declension: Declension, hasLengthMarks: boolean): Recor
   if (links.length === 0) return {};
   const buildDegree = (suffix: string): string =>
     links
-      .map((link) => compose(stem + link + suffix))
+      .map((link) => composeWord(stem + link + suffix))
       .map((form) => (links.length > 1 ? `[${form}]` : form))
       .join("/");
   return { comparative: buildDegree("τεροσ"), superlative: buildDegree("τατοσ") };

@@ -2,7 +2,7 @@ import type { Features } from "../../codes";
 import { areFeaturesCompatible } from "../../tags";
 import type { Inflection } from "../../types";
 import { buildForm, type FormSeries } from "../form-series";
-import { compose } from "../spelling";
+import { composeWord } from "../spelling";
 
 function listForms(allSeries: FormSeries[], cell: Features): string[] {
   return allSeries
@@ -11,7 +11,7 @@ function listForms(allSeries: FormSeries[], cell: Features): string[] {
     .flatMap((series, index) => {
       const ending = series.endings.find(({ features }) => areFeaturesCompatible(features, cell));
       if (ending === undefined) return [];
-      const form = compose(buildForm(series, ending));
+      const form = composeWord(buildForm(series, ending));
       return series.isRare && index > 0 ? `[${form}]` : form;
     });
 }

@@ -8,7 +8,7 @@ import {
   hasAccent,
   removeAccent,
 } from "../accent";
-import { compose, decompose, dropLetters, getLetters, NUCLEUS_SOURCE } from "../spelling";
+import { composeWord, decomposeWord, dropLetters, getLetters, NUCLEUS_SOURCE } from "../spelling";
 
 export type Gender = FeatureValue<"gender">;
 
@@ -42,7 +42,7 @@ export function parseCitation(citation: string): Citation {
     forms: items
       .filter((item) => !isGenderMarker(item))
       .map((item, index) => (index > 0 && isBareEnding(item) ? `-${item}` : item))
-      .map(decompose)
+      .map(decomposeWord)
       .filter((form) => /^-?h?[α-ω\p{M}]+$/u.test(form)),
     genders: GENDER_MARKERS.filter(([, markers]) =>
       markers.some((marker) => items.includes(marker)),
@@ -76,8 +76,8 @@ export function buildDativePlural(stem: string): string {
     .replace(/οντ$/, "ου")
     .replace(/αντ$/, `α${MACRON}`)
     .replace(/(κτ|ν[τθ]|[πβφκγχτδθν])$/, "");
-  if (!hasAccent(stem)) return compose(`${base}-${sibilant}ί(ν)`);
-  return compose(`${dropLetters(adjustAccent(`${base}${sibilant}ι`), 2)}-${sibilant}ι(ν)`);
+  if (!hasAccent(stem)) return composeWord(`${base}-${sibilant}ί(ν)`);
+  return composeWord(`${dropLetters(adjustAccent(`${base}${sibilant}ι`), 2)}-${sibilant}ι(ν)`);
 }
 
 /** The bare stem where Greek allows it (ῥῆτορ, γέρον, ἐλπί); else the nominative. */

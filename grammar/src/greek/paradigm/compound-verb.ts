@@ -1,8 +1,8 @@
 import type { Inflection } from "../../types";
-import { placeAccent, removeAccent } from "../accent";
+import { assignAccent, removeAccent } from "../accent";
 import { parseVariants } from "../ending-table";
 import { attachPrefixes, formatPrefixSplit, parsePrefixSplit } from "../prefixes";
-import { compose, decompose } from "../spelling";
+import { composeWord, decomposeWord } from "../spelling";
 import { PART_NAMES } from "./verb-paradigm";
 
 const PREFIXED_KEYS = [...PART_NAMES, "imperfect", "pluperfect", "rootPerfect", "verbalAdjective"];
@@ -19,10 +19,10 @@ export function createCompoundVerb(
   const attachToCell = (key: string, cell: string): string => {
     const variants = parseVariants(cell).map(({ text, isRare }) => {
       const [form = "", ...givenStem] = text.split(" ");
-      const part = attachPrefixes(prefixes, decompose(form));
+      const part = attachPrefixes(prefixes, decomposeWord(form));
       // Only a present's accent can move onto a prefix.
-      const accented = key === "present" ? placeAccent(removeAccent(part), 0) : part;
-      const variant = [compose(accented), ...givenStem].join(" ");
+      const accented = key === "present" ? assignAccent(removeAccent(part), 0) : part;
+      const variant = [composeWord(accented), ...givenStem].join(" ");
       return isRare || isUnusedPart(part) ? `[${variant}]` : variant;
     });
     return variants.join("/") || cell;

@@ -1,6 +1,6 @@
 import type { Inflection } from "../../types";
 import { adjustAccent, getAccentPosition, removeAccent } from "../accent";
-import { decompose, dropLetters, getLetters } from "../spelling";
+import { decomposeWord, dropLetters, getLetters } from "../spelling";
 import { parseAdjectiveParadigm } from "./adjective-paradigm";
 import type { Gender } from "./citation";
 import { parseNounParadigm } from "./noun-paradigm";
@@ -77,7 +77,7 @@ function listCitations(lemma: string, rules: GuessRule[]): string[][] {
   const stem = dropLetters(lemma, expression.exec(letters)?.[1]?.length ?? 0);
   const appendEnding = (ending: string): string =>
     getAccentPosition(stem) < 0 ? stem + ending : adjustAccent(stem + removeAccent(ending));
-  return decompose(continuations)
+  return decomposeWord(continuations)
     .split(" ")
     .map((continuation) => [lemma, ...continuation.split(",").map(appendEnding)]);
 }

@@ -3,7 +3,7 @@ import { listAugmentedStems, listReduplicatedStems } from "../augment";
 import { parseVariants } from "../ending-table";
 import { attachPrefixes, formatPrefixSplit, type PrefixSplit } from "../prefixes";
 import { findPresentPattern } from "../principal-parts";
-import { decompose, dropLetters, getLetters } from "../spelling";
+import { decomposeWord, dropLetters, getLetters } from "../spelling";
 import { listPresentSplits } from "./verb-paradigm";
 
 const LABIAL_PARTS = "ψω ψα φα μμαι φθην";
@@ -57,7 +57,7 @@ function guessPrincipalParts({ prefixes, base }: PrefixSplit): Record<string, st
   const combine = (stems: string[], suffixes: string | undefined): string =>
     stems
       .map((stem) => attachPrefixes(prefixes, stem))
-      .flatMap((stem) => parseVariants(suffixes).map(({ text }) => stem + decompose(text)))
+      .flatMap((stem) => parseVariants(suffixes).map(({ text }) => stem + decomposeWord(text)))
       .join("/");
   // The augment ει belongs to a few verbs, all of them in the lexicon.
   const isRegular = (stem: string): boolean => !/^h?ε[ιω]/.test(stem) || /^h?ει/.test(root);
@@ -76,7 +76,7 @@ function guessPrincipalParts({ prefixes, base }: PrefixSplit): Record<string, st
   };
 }
 
-/** One inflection for each place where the augment of the decomposed `lemma` may stand. */
+/** One inflection for each possible position of the augment in the decomposed `lemma`. */
 export function guessVerbInflections(lemma: string): Inflection[] {
   // A prefix hides the breathing of its base, so splits that differ only in that are the same.
   const splits = new Map(listPresentSplits(lemma).map((split) => [getLetters(split.base), split]));

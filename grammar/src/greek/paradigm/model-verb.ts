@@ -4,7 +4,7 @@ import type { Inflection } from "../../types";
 import { hasAccent, removeAccent } from "../accent";
 import { listAugmentedStems } from "../augment";
 import { attachPrefixes, parsePrefixSplit } from "../prefixes";
-import { compose, decompose, getLetters } from "../spelling";
+import { composeWord, decomposeWord, getLetters } from "../spelling";
 import { listPresentSplits, parseVerbParadigm } from "./verb-paradigm";
 
 /** A remark, or an abbreviated part (-ήσω), which does not show its augment. */
@@ -28,7 +28,7 @@ function listGreekWords(cell: string): string[] {
   return cell
     .split(/[\s/[\].:*]+/)
     .map((word) =>
-      decompose(word)
+      decomposeWord(word)
         .replaceAll(BREVE, "")
         .replace(ACUTE + MACRON, MACRON + ACUTE),
     )
@@ -57,8 +57,8 @@ function formatCell(words: string[]): string {
   const getEnding = (word = ""): string | undefined => /(μην|.ν|.)$/.exec(getLetters(word))?.[0];
   return words
     .map((word, index) => {
-      if (index === 0) return compose(word);
-      return (getEnding(word) === getEnding(words[index - 1]) ? "/" : ", ") + compose(word);
+      if (index === 0) return composeWord(word);
+      return (getEnding(word) === getEnding(words[index - 1]) ? "/" : ", ") + composeWord(word);
     })
     .join("");
 }
@@ -70,7 +70,7 @@ function hasRegularAugment({ stems }: Inflection): boolean {
   const { prefixes, base } = parsePrefixSplit(stems);
   const [augmented = ""] = listAugmentedStems(removeAccent(base));
   const start = attachPrefixes(prefixes, /^h?./.exec(augmented)?.[0] ?? "");
-  return getLetters(decompose(pastForm)).startsWith(getLetters(start));
+  return getLetters(decomposeWord(pastForm)).startsWith(getLetters(start));
 }
 
 /** Undefined when the present does not show the conjugation, as the contracted σκιρτῶ. */

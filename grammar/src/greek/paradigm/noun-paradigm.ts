@@ -2,7 +2,7 @@ import { ACUTE, CIRCUMFLEX } from "../../text/diacritics";
 import type { Inflection } from "../../types";
 import { addAccentMark, countSyllables, getAccentPosition, hasAccent } from "../accent";
 import { type NominalPatternId, retractStemAccent } from "../nominal-series";
-import { compose, dropLetters, getLetters } from "../spelling";
+import { composeWord, dropLetters, getLetters } from "../spelling";
 import {
   buildAccusativeInNu,
   buildDativePlural,
@@ -135,7 +135,7 @@ function findConsonantDeclension(
 }
 
 export function composeStems(stems: Record<string, string>): Record<string, string> {
-  return Object.fromEntries(Object.entries(stems).map(([key, stem]) => [key, compose(stem)]));
+  return Object.fromEntries(Object.entries(stems).map(([key, stem]) => [key, composeWord(stem)]));
 }
 
 /** True for a circumflex on the ultima: γῆ, νοῦς, χρυσοῦς. */

@@ -11,7 +11,7 @@ import {
   type PrefixSplit,
 } from "../prefixes";
 import { findPresentPattern } from "../principal-parts";
-import { decompose, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
+import { decomposeWord, getLetters, removeLengthMarks, startsWithVowel } from "../spelling";
 
 /** The keys of `Inflection.stems` that a citation shows, in school order. */
 export const PART_NAMES = [
@@ -30,7 +30,7 @@ const GIVEN_STEM = / \(.*\)/;
 const REDUPLICATED_START_LENGTH = 3;
 
 function getFirstForm(cell: string | undefined): string {
-  return decompose(parseVariants(cell)[0]?.text.replace(GIVEN_STEM, "") ?? "");
+  return decomposeWord(parseVariants(cell)[0]?.text.replace(GIVEN_STEM, "") ?? "");
 }
 
 /** True when `letters` repeat the first consonant of `present`, after any prefixes: τέθηλα. */
@@ -110,7 +110,7 @@ function findPrefixSplit(present: string, pastForm: string): PrefixSplit | undef
 
 /**
  * Reads "λύω, λύσω, ἔλυσα, λέλυκα, λέλυμαι, ἐλύθην", with any of the later parts missing.
- * `imperfect` shows the place of the augment for a verb that has no aorist.
+ * `imperfect` shows the position of the augment for a verb that has no aorist.
  */
 export function parseVerbParadigm(citation: string, imperfect?: string): Inflection {
   const parts = assignParts(citation.split(", "));

@@ -67,8 +67,8 @@ async function startAnalyses(
   onSentence: GenerationOptions["onSentence"],
   startAnalysis: StartAnalysis,
 ): Promise<Promise<AnalyzedSentence[]>[]> {
-  const attempt = new AbortController();
-  const signal = AbortSignal.any([context.signal, attempt.signal]);
+  const attemptController = new AbortController();
+  const signal = AbortSignal.any([context.signal, attemptController.signal]);
   // Every queued call listens to this signal.
   setMaxListeners(0, signal);
 
@@ -90,7 +90,7 @@ async function startAnalyses(
     return analyses;
   } catch (error) {
     // A model that merged two sentences has misaligned the later ones, so nothing is kept.
-    attempt.abort(error);
+    attemptController.abort(error);
     await Promise.all(analyses);
     throw error;
   }
@@ -105,8 +105,8 @@ export async function generatePassage(options: GenerationOptions): Promise<Analy
   const sentences = splitPassage(language, sourceText);
   if (sentences.length === 0) throw new RangeError("sourceText has no words");
 
-  const failure = new AbortController();
-  const signal = AbortSignal.any([options.signal, failure.signal]);
+  const failureController = new AbortController();
+  const signal = AbortSignal.any([options.signal, failureController.signal]);
   const context = { model, language, sentences, signal };
 
   const startAnalysis: StartAnalysis = async (batchContext, batch) => {
@@ -115,7 +115,7 @@ export async function generatePassage(options: GenerationOptions): Promise<Analy
       for (const sentence of analyzedSentences) await onSentence?.(sentence);
       return analyzedSentences;
     } catch (error) {
-      if (!batchContext.signal.aborted) failure.abort(error);
+      if (!batchContext.signal.aborted) failureController.abort(error);
       return [];
     }
   };

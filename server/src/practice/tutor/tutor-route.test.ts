@@ -19,7 +19,7 @@ async function listStoredMessages({ api, passage }) {
   return (await api.getPassage({ params: passage })).tutorMessages;
 }
 
-test("the answer arrives in pieces and is stored after its question", async () => {
+test("the answer arrives in several deltas and is stored after its question", async () => {
   const student = await createPracticeUser(server);
   const deltas = [];
   await askTutor(student, "Perché «Romam»?", { onDelta: (text) => deltas.push(text) });
