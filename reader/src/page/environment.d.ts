@@ -3,11 +3,6 @@ interface Window {
   ReactNativeWebView?: { postMessage: (message: string) => void };
 }
 
-/** Exists only in workers, whose type library cannot be loaded beside the DOM's. */
-declare class FileReaderSync {
-  readAsDataURL(blob: Blob): string;
-}
-
 declare module "tesseract.js-core/*-lstm.js" {
   const createCore: import("../recognition/tesseract-core").CreateTesseractCore;
   export default createCore;

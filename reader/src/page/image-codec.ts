@@ -39,7 +39,12 @@ export async function encodeJpegDataUrl({ width, height, pixels }: GrayImage): P
   const context = createContext(width, height);
   context.putImageData(imageData, 0, 0);
   const blob = await context.canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
-  return new FileReaderSync().readAsDataURL(blob);
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error(`Cannot read the JPEG: ${reader.error?.message}`));
+    reader.readAsDataURL(blob);
+  });
 }
 
 function createContext(width: number, height: number): OffscreenCanvasRenderingContext2D {

@@ -1,10 +1,9 @@
-import type { PageMessage, ReadRequest } from "../protocol";
 import type { OcrEngine } from "../recognition/ocr-engine";
 import { readPage } from "../recognition/read-page";
-import { decodePhoto, encodeJpegDataUrl } from "./image-codec";
 import { loadEngine } from "./load-engine";
+import type { WorkerMessage, WorkerRequest } from "./worker-protocol";
 
-function postToPage(message: PageMessage): void {
+function postToPage(message: WorkerMessage): void {
   self.postMessage(message);
 }
 
@@ -12,22 +11,16 @@ function postError(error: unknown): void {
   postToPage({ type: "error", message: String(error) });
 }
 
-async function handleRequest(engine: OcrEngine, request: ReadRequest): Promise<PageMessage> {
-  const photo = await decodePhoto(request.photoDataUrl);
-  if (!photo) return { type: "invalid_image" };
-
-  const page = readPage(engine, photo, {
-    language: request.language,
-    onProgress: (fraction) => postToPage({ type: "progress", fraction }),
-  });
-  const { width, height } = page.image;
-  const image = { uri: await encodeJpegDataUrl(page.image), width, height };
-  return { type: "recognized", page: { ...page, image } };
+function handleRequest(engine: OcrEngine, { photo, language }: WorkerRequest): void {
+  const onProgress = (fraction: number): void => postToPage({ type: "progress", fraction });
+  try {
+    postToPage({ type: "recognized", page: readPage(engine, photo, { language, onProgress }) });
+  } catch (error) {
+    postError(error);
+  }
 }
 
 loadEngine().then((engine) => {
-  self.onmessage = (event: MessageEvent<ReadRequest>) => {
-    handleRequest(engine, event.data).then(postToPage, postError);
-  };
+  self.onmessage = (event: MessageEvent<WorkerRequest>) => handleRequest(engine, event.data);
   postToPage({ type: "ready" });
 }, postError);
