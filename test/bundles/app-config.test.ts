@@ -33,3 +33,22 @@ test("both platforms open the link scheme of the sign-in mail", () => {
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("chiosa");
   expect(JSON.stringify(android.manifest)).toContain('"android:scheme":"chiosa"');
 });
+
+test("Android breaks lines by glyph advances", () => {
+  const getStyleValue = (styleName, itemName) =>
+    android.styles.resources.style
+      .find(({ $ }) => $.name === styleName)
+      .item.find(({ $ }) => $.name === itemName)._;
+  const textViewStyle = getStyleValue("AppTheme", "android:textViewStyle").replace("@style/", "");
+  expect(getStyleValue(textViewStyle, "android:useBoundsForWidth")).toBe("false");
+});
+
+test("Android does not ask to draw over other apps", () => {
+  expect(android.manifest.manifest["uses-permission"]).toContainEqual({
+    $: { "android:name": "android.permission.SYSTEM_ALERT_WINDOW", "tools:node": "remove" },
+  });
+});
+
+test("no link opens the router's list of routes", () => {
+  expect(config.extra.router.sitemap).toBe(false);
+});
