@@ -8,6 +8,11 @@ const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 const UNSHIPPED_WORKSPACES = ["dev", "test", "bench"];
 const LEXICONS = { regex: "^@chiosa/grammar/analysis$", message: "Lexicons stay on the server." };
 const NODE_BUILTINS = { regex: "^node:", message: "This code also runs on the phone." };
+/** The built-ins of tsconfig's `lib` that the phone's JavaScript engine does not implement. */
+const MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
 
 /** Forbids imports of `workspaces`, by package name or by relative path, in the shipped `files`. */
 function restrictImports(files, workspaces, extraPatterns = []) {
@@ -47,6 +52,11 @@ export default defineConfig(
   restrictImports(["server/src/**"], ["reader", "mobile"]),
   restrictImports(["mobile/{app,lib}/**"], ["reader", "server"], [LEXICONS, NODE_BUILTINS]),
   restrictImports(["mobile/index.tsx"], ["server"], [LEXICONS, NODE_BUILTINS]),
+  {
+    files: ["{mobile,contract,grammar}/**", "reader/src/{client,web-view}/**", "dev/app/**"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
+  },
   {
     files: [...TEST_FILES, "**/*.config.{ts,mts}", "**/*.{js,mjs,cjs}"],
     extends: [typescript.configs.disableTypeChecked],
