@@ -25,6 +25,7 @@ function addReaderSwitches(textReader: TextReader): TextReader {
 
 function addPickerSwitches(photoPicker: PhotoPicker): PhotoPicker {
   return {
+    ...photoPicker,
     async pickPhoto(source, options) {
       if (appSwitches.permissionDenied) return { status: "permission_denied" };
       const openPicker = (): Promise<PhotoPickResult> => photoPicker.pickPhoto(source, options);
@@ -47,6 +48,7 @@ export function createDevServices(): { services: Services; TextReaderHost?: Comp
       storage: browserStorage,
       photoStore: browserPhotoStore,
       fileSharer: browserFileSharer,
+      setNativeColorScheme: () => undefined,
     }),
   };
   const services = {

@@ -20,7 +20,10 @@ async function takePhoto({
 } = {}) {
   await renderApp({
     url: "/capture",
-    services: { photoPicker: { pickPhoto }, textReader: { readPhoto } },
+    services: {
+      photoPicker: { pickPhoto, recoverPhoto: async () => null },
+      textReader: { readPhoto },
+    },
   });
   await pressButton("Scatta una foto");
 }
@@ -37,6 +40,14 @@ describe("reading a photo", () => {
     expect(await findTextField()).toHaveDisplayValue("Milites castra muniverunt ef manserunt.");
     expect(screen.getByLabelText(/^Titolo/)).toHaveDisplayValue("Il campo");
     expect(screen.getByLabelText(/^Autore/)).toHaveDisplayValue("Cesare");
+  });
+
+  it("resumes with the photo taken before Android destroyed the app", async () => {
+    const photoPicker = { recoverPhoto: async () => PHOTO };
+    const readPhoto = jest.fn(() => createPageTask(PAGE));
+    await renderApp({ url: "/", services: { photoPicker, textReader: { readPhoto } } });
+    expect(await findTextField()).toHaveDisplayValue("Milites castra muniverunt ef manserunt.");
+    expect(readPhoto).toHaveBeenCalledTimes(1);
   });
 
   it("cancels the recognition", async () => {

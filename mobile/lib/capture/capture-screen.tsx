@@ -1,6 +1,7 @@
 import { getStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Screen } from "@/lib/components/screen";
 import { TabHeader } from "@/lib/components/top-bar";
 import { useToast } from "@/lib/contexts/toast-context";
@@ -12,11 +13,14 @@ import { ReadingProgress } from "./photo/reading-progress";
 import { usePhotoReading } from "./photo/use-photo-reading";
 import { useCapture } from "./use-capture";
 
+/** On iOS the picker crops only to a square, and downscales the result. */
+const DEFAULT_FRAMING: Framing = Platform.OS === "ios" ? "whole" : "crop";
+
 export function CaptureScreen(): ReactNode {
   const { t } = useTranslation("capture");
   const { showToast } = useToast();
   const capture = useCapture();
-  const [framing, setFraming] = useFormDraft<Framing>("capture:framing", "crop");
+  const [framing, setFraming] = useFormDraft<Framing>("capture:framing", DEFAULT_FRAMING);
   const { state, readPhoto, resetReading } = usePhotoReading({
     shouldCrop: framing === "crop",
     onRecognized: capture.addRecognizedPage,

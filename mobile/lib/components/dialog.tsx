@@ -22,6 +22,8 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
+        collapsable={false}
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}
       >
         <View

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { RADIUS, SPACING, type Tone } from "@/lib/theme/theme";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -19,10 +20,11 @@ type Props = PropsWithChildren<{ message: string; title?: string; tone?: Tone; i
 /** An inline message. `children` are its actions. */
 export function Notice({ message, title, tone = "neutral", icon, children }: Props): ReactNode {
   const { foreground, background } = useTheme().tones[tone];
+  useAnnouncement(tone === "danger" ? message : null);
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}
-      aria-live="polite"
+      aria-live={tone === "danger" ? undefined : "polite"}
       style={[styles.notice, { backgroundColor: background }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} size={19} color={foreground} />

@@ -5,15 +5,16 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
-import { useId, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useId, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useHardwareBack } from "@/lib/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/lib/theme/theme";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
+import { useSheetRegistration } from "./sheet-host";
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   const { colors } = useTheme();
@@ -68,10 +69,21 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   useHardwareBack(onClose);
+  useSheetRegistration();
+  // An open keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal name={portalName}>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        // React Native's `View` does not pass `aria-modal` to iOS.
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           {...SHEET_APPEARANCE}
           enablePanDownToClose

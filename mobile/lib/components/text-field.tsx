@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { RADIUS, SPACING, type TextVariant } from "@/lib/theme/theme";
 import { AppText } from "./app-text";
 
@@ -45,6 +46,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.outline;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>

@@ -1,14 +1,18 @@
-import { useEffect } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** While the component is mounted, Android's back button calls `onBack` instead of navigating. */
+/** While the component's screen is focused, Android's back button calls `onBack` instead of navigating. */
 export function useHardwareBack(onBack: () => void): void {
+  const isFocused = useIsFocused();
+  // The newest subscription is called first, so a render must not subscribe again.
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== "android") return;
+    if (Platform.OS !== "android" || !isFocused) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isFocused]);
 }

@@ -16,6 +16,7 @@ function Photo({ uri, label }: { uri: string; label: string }): ReactNode {
       source={{ uri }}
       accessibilityLabel={label}
       contentFit="contain"
+      cachePolicy="memory"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       style={{ width: "100%", aspectRatio, borderRadius: RADIUS.surface }}
     />

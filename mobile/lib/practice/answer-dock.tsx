@@ -6,6 +6,7 @@ import { IconButton } from "@/lib/components/icon-button";
 import { ErrorNotice, OfflineNotice } from "@/lib/components/notice";
 import { BareTextInput } from "@/lib/components/text-field";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { useIsOnline } from "@/lib/store/use-is-online";
 import { RADIUS, SPACING } from "@/lib/theme/theme";
 
@@ -43,6 +44,7 @@ export function AnswerDock({
   const isOnline = useIsOnline();
   const parsed = schema.safeParse(value);
   const validationMessage = value.trim() === "" ? undefined : parsed.error?.issues[0]?.message;
+  useAnnouncement(pendingMessage);
 
   return (
     <View style={styles.dock}>

@@ -10,6 +10,7 @@ import { Icon } from "@/lib/components/icon";
 import { DisclaimerNotice } from "@/lib/components/notice";
 import { ScreenScroll } from "@/lib/components/screen";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { useAsyncAction } from "@/lib/hooks/use-async-action";
 import { ActionDock, AnswerDock } from "@/lib/practice/answer-dock";
 import { signalOutcome } from "@/lib/practice/signal-outcome";
@@ -22,12 +23,14 @@ function MarkedAnswer({ item }: { item: QuizItem }): ReactNode {
   const { t } = useTranslation("quiz");
   const { colors } = useTheme();
   const tone = item.correct ? "success" : "danger";
+  const verdict = t(item.correct ? "right" : "wrong");
+  useAnnouncement(verdict);
   return (
     <>
       <View aria-live="polite" style={styles.row}>
         <Icon name={item.correct ? "success" : "error"} color={colors[tone]} />
         <AppText variant="heading" color={tone} style={styles.grow}>
-          {t(item.correct ? "right" : "wrong")}
+          {verdict}
         </AppText>
         <ProvenanceBadge provenance="generated" />
       </View>

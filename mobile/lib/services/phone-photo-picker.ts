@@ -1,5 +1,17 @@
 import * as ImagePicker from "expo-image-picker";
-import type { PhotoPicker } from "./services";
+import type { PhotoPicker, PickedPhoto } from "./services";
+
+function getPhoto({ assets }: ImagePicker.ImagePickerResult): PickedPhoto | null {
+  const asset = assets?.[0];
+  return asset ? { uri: asset.uri, width: asset.width, height: asset.height } : null;
+}
+
+/** Before Android 10 the camera also asks for storage access, and rejects when that is denied. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS"
+  );
+}
 
 export const phonePhotoPicker: PhotoPicker = {
   async pickPhoto(source, { crop }) {
@@ -9,12 +21,21 @@ export const phonePhotoPicker: PhotoPicker = {
     }
     const launchPicker =
       source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const result = await launchPicker({ mediaTypes: ["images"], allowsEditing: crop, quality: 1 });
-    const asset = result.assets?.[0];
-    if (!asset) return { status: "cancelled" };
-    return {
-      status: "picked",
-      photo: { uri: asset.uri, width: asset.width, height: asset.height },
-    };
+    try {
+      const result = await launchPicker({
+        mediaTypes: ["images"],
+        allowsEditing: crop,
+        quality: 1,
+      });
+      const photo = getPhoto(result);
+      return photo ? { status: "picked", photo } : { status: "cancelled" };
+    } catch (error) {
+      if (isPermissionError(error)) return { status: "permission_denied" };
+      throw error;
+    }
+  },
+  async recoverPhoto() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && "assets" in result ? getPhoto(result) : null;
   },
 };

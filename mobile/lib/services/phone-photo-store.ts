@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteCachedUserFiles, deleteDirectory } from "./cache-directories";
+import { deleteCachedPhotos, deleteDirectory, deleteSharedFiles } from "./cache-directories";
 import type { PhotoStore } from "./services";
 
 function getPhotoDirectory(userId: string): Directory {
@@ -11,6 +11,8 @@ export const phonePhotoStore: PhotoStore = {
     const directory = getPhotoDirectory(userId);
     directory.create({ intermediates: true, idempotent: true });
     await new File(sourceUri).copy(new File(directory, fileName), { overwrite: true });
+    // Otherwise the cached copies would outlast the deletion of their passage.
+    await deleteCachedPhotos();
   },
   getPhotoUri(userId, fileName) {
     const file = new File(getPhotoDirectory(userId), fileName);
@@ -21,9 +23,9 @@ export const phonePhotoStore: PhotoStore = {
     if (file.exists) file.delete();
     return Promise.resolve();
   },
-  deleteAllPhotos(userId) {
+  async deleteAllPhotos(userId) {
     deleteDirectory(getPhotoDirectory(userId));
-    deleteCachedUserFiles();
-    return Promise.resolve();
+    deleteSharedFiles();
+    await deleteCachedPhotos();
   },
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
+import { Appearance } from "react-native";
 import { getApiUrl } from "./api-url";
 import { createHttpApi } from "./http-api";
 import { phoneFileSharer } from "./phone-file-sharer";
@@ -22,5 +23,6 @@ export function createPhoneServices(): Omit<Services, "textReader" | "billing"> 
     photoPicker: phonePhotoPicker,
     photoStore: phonePhotoStore,
     fileSharer: phoneFileSharer,
+    setNativeColorScheme: Appearance.setColorScheme,
   };
 }

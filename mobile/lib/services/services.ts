@@ -30,11 +30,13 @@ export type PhotoPickResult =
 
 export type PhotoPicker = {
   pickPhoto: (source: PhotoSource, options: { crop: boolean }) => Promise<PhotoPickResult>;
+  /** Android may destroy the app while the picker is open. Returns that pick's photo, once. */
+  recoverPhoto: () => Promise<PickedPhoto | null>;
 };
 
 /** Photos are addressed by relative file name: on iOS the app's directory moves at each update. */
 export type PhotoStore = {
-  /** Copies the image at `sourceUri` to permanent storage. */
+  /** Copies the image at `sourceUri` to permanent storage, and deletes all cached photos. */
   savePhoto: (userId: string, fileName: string, sourceUri: string) => Promise<void>;
   getPhotoUri: (userId: string, fileName: string) => Promise<string | null>;
   deletePhoto: (userId: string, fileName: string) => Promise<void>;
@@ -80,6 +82,8 @@ export type Services = {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   fileSharer: FileSharer;
+  /** For what the system draws: scroll bars, text menus, the picker and the share sheet. */
+  setNativeColorScheme: (colorScheme: "light" | "dark" | "unspecified") => void;
   /** Null when the build has no store billing. */
   billing: Billing | null;
 };

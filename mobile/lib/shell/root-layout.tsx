@@ -1,7 +1,7 @@
-import { PortalHost } from "@rn-primitives/portal";
 import type { ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SheetHost } from "@/lib/components/sheet-host";
 import { ToastProvider } from "@/lib/components/toast-provider";
 import { i18n } from "@/lib/i18n/i18n";
 import { StoreProvider } from "@/lib/store/store-provider";
@@ -15,8 +15,9 @@ export function RootLayout(): ReactNode {
         <StoreProvider>
           <AppThemeProvider>
             <ToastProvider>
-              <RootNavigator />
-              <PortalHost />
+              <SheetHost>
+                <RootNavigator />
+              </SheetHost>
             </ToastProvider>
           </AppThemeProvider>
         </StoreProvider>

@@ -1,7 +1,9 @@
+import { router } from "expo-router";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useRecoveredPhoto } from "@/lib/capture/photo/use-recovered-photo";
 import { AppText } from "@/lib/components/app-text";
 import { Icon } from "@/lib/components/icon";
 import { Touchable } from "@/lib/components/touchable";
@@ -55,6 +57,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
+  const [recoveredPhoto] = useRecoveredPhoto();
+  useEffect(() => {
+    if (recoveredPhoto) router.navigate("/capture");
+  }, [recoveredPhoto]);
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ routeName }) => (

@@ -7,6 +7,7 @@ import { Badge, ProvenanceBadge } from "@/lib/components/badge";
 import { Divider } from "@/lib/components/card";
 import { Icon } from "@/lib/components/icon";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { getScoreTone } from "@/lib/theme/score-tone";
 import { SPACING } from "@/lib/theme/theme";
 import { findWord } from "@/lib/word/analyzed-word";
@@ -58,16 +59,13 @@ export function AttemptDetails({
   const { colors } = useTheme();
   const { score, issues } = attempt;
   const tone = getScoreTone(score);
+  const scoreLabel = t("scoreLabel", { score });
+  useAnnouncement(scoreLabel);
 
   return (
     <>
       <View aria-live="polite" style={styles.row}>
-        <AppText
-          role="heading"
-          aria-label={t("scoreLabel", { score })}
-          variant="title"
-          color={tone}
-        >
+        <AppText role="heading" aria-label={scoreLabel} variant="title" color={tone}>
           {score}
         </AppText>
         <AppText variant="bodyStrong" color={tone} style={styles.grow}>

@@ -19,7 +19,6 @@ type Props = {
 
 /** The Word sheet, or the sheet of a construction. Render it after `Screen`, as its sibling. */
 export function AnalysisSheet({ passage, selection, onSelect, isHint = false }: Props): ReactNode {
-  // A sheet left mounted under another screen would capture Android's back button.
   const isFocused = useIsFocused();
   const sentence = passage.sentences.find(({ index }) => index === selection?.sentenceIndex);
   if (!isFocused || !selection || !sentence) return null;

@@ -2,12 +2,14 @@ import { Fragment, type ReactNode } from "react";
 import { Text } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { ANCIENT_FONTS } from "@/lib/theme/theme";
 import type { AnalyzedWord } from "./analyzed-word";
 
 /** The word as written, with a hyphen and the accent color between stem and ending. */
 export function WordTitle({ word }: { word: AnalyzedWord }): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(word.surface);
   return (
     <AppText
       role="heading"

@@ -26,8 +26,8 @@ export async function loadPhoto(photoUri: string): Promise<string | null> {
 
 /** Writes the image to the cache directory and returns its file URI. */
 export function saveImage(jpegDataUrl: string): string {
-  const file = new File(Paths.cache, `recognized-page-${Date.now()}.jpg`);
-  file.create();
+  const file = new File(Paths.cache, "recognized-pages", `${Date.now()}.jpg`);
+  file.create({ intermediates: true });
   file.write(jpegDataUrl.slice(JPEG_DATA_URL_PREFIX.length), { encoding: "base64" });
   return file.uri;
 }

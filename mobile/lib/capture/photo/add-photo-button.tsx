@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { Button } from "@/lib/components/button";
 import { OptionSheet } from "@/lib/components/option-sheet";
 import type { PhotoSource } from "@/lib/services/services";
@@ -9,14 +8,14 @@ export function AddPhotoButton({ onPick }: { onPick: (source: PhotoSource) => vo
   const { t } = useTranslation("capture");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
-      <Button variant="secondary" icon="addPhoto" label={t("photo.add")} onPress={openSheet} />
+      <Button
+        variant="secondary"
+        icon="addPhoto"
+        label={t("photo.add")}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <OptionSheet
           title={t("photo.addTitle")}

@@ -40,7 +40,6 @@ function SpellingForm({ word, language, onResolve, onClose }: Props): ReactNode 
         onChangeText={setSpelling}
         onSubmitEditing={submitSpelling}
         returnKeyType="done"
-        // At the left edge the field would clip the breathing that hangs before a capital.
         style={{ textAlign: "center" }}
       />
       {language === "grc" && <GreekKeys onEdit={applyEdit} />}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { ProvenanceBadge } from "@/lib/components/badge";
 import { Button } from "@/lib/components/button";
@@ -31,14 +31,9 @@ export function PageCard({ page, onToggleLine, onRetake, onRemove }: Props): Rea
   const [overlay, setOverlay] = useState<"lines" | "removal" | null>(null);
   const takenCount = page.lines.filter((line) => line.isTaken).length;
 
-  function openLinePicker(): void {
-    Keyboard.dismiss();
-    setOverlay("lines");
-  }
-
   return (
     <Card style={styles.card}>
-      <Touchable onPress={openLinePicker} style={styles.summary}>
+      <Touchable onPress={() => setOverlay("lines")} style={styles.summary}>
         <View style={styles.thumbnail}>
           <PageImage page={page} maxHeight={THUMBNAIL_SIZE} />
         </View>

@@ -44,7 +44,7 @@ export function PageImage({ page, maxHeight, onLinePress }: Props): ReactNode {
       aria-hidden
       style={[styles.page, { aspectRatio, maxWidth: maxHeight * aspectRatio, pointerEvents }]}
     >
-      <Image source={uri} alt="" style={getRelativePosition(imageBox, area)} />
+      <Image source={uri} alt="" cachePolicy="memory" style={getRelativePosition(imageBox, area)} />
       {page.lines.map((line, index) => (
         <Pressable
           key={index}

@@ -1,8 +1,9 @@
 import type { RecognitionTask, RecognizedPage } from "@chiosa/contract";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useRecoveredPhoto } from "./use-recovered-photo";
 import { useServices } from "@/lib/contexts/services-context";
 import { useAsyncAction } from "@/lib/hooks/use-async-action";
-import type { PhotoSource } from "@/lib/services/services";
+import type { PhotoPickResult, PhotoSource, PickedPhoto } from "@/lib/services/services";
 
 /** `replacedFileName` names the page that a retake replaces. */
 export type PhotoRequest = { source: PhotoSource; replacedFileName?: string };
@@ -34,9 +35,14 @@ export function usePhotoReading({ shouldCrop, onRecognized }: Options): PhotoRea
   const taskRef = useRef<RecognitionTask | null>(null);
   useEffect(() => () => taskRef.current?.cancel(), []);
 
-  /** Resolves to null after a success or a cancellation. */
-  async function pickAndRecognize(request: PhotoRequest): Promise<FailureReason | null> {
-    const pick = await photoPicker.pickPhoto(request.source, { crop: shouldCrop });
+  /** `photo` replaces the picker. Resolves to null after a success or a cancellation. */
+  async function pickAndRecognize(
+    request: PhotoRequest,
+    photo?: PickedPhoto,
+  ): Promise<FailureReason | null> {
+    const pick: PhotoPickResult = photo
+      ? { status: "picked", photo }
+      : await photoPicker.pickPhoto(request.source, { crop: shouldCrop });
     if (pick.status === "cancelled") return null;
     if (pick.status === "permission_denied") return `${request.source}_denied`;
 
@@ -53,10 +59,19 @@ export function usePhotoReading({ shouldCrop, onRecognized }: Options): PhotoRea
     return null;
   }
 
-  const reading = useAsyncAction(async (request: PhotoRequest) => {
-    const reason = await pickAndRecognize(request).catch((): FailureReason => "unexpected");
+  const reading = useAsyncAction(async (request: PhotoRequest, photo?: PickedPhoto) => {
+    const reason = await pickAndRecognize(request, photo).catch((): FailureReason => "unexpected");
     setState(reason ? { status: "failed", reason, request } : IDLE);
   });
+
+  const [recoveredPhoto, clearRecoveredPhoto] = useRecoveredPhoto();
+  const readRecoveredPhoto = useEffectEvent((photo: PickedPhoto) => {
+    clearRecoveredPhoto();
+    reading.run({ source: "camera" }, photo);
+  });
+  useEffect(() => {
+    if (recoveredPhoto) readRecoveredPhoto(recoveredPhoto);
+  }, [recoveredPhoto]);
 
   function resetReading(): void {
     taskRef.current?.cancel();

@@ -7,16 +7,19 @@ import { View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { ProvenanceBadge } from "@/lib/components/badge";
 import { Button } from "@/lib/components/button";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { capitalize } from "@/lib/i18n/capitalize";
 import { quoteTokens } from "@/lib/passage/text/written-words";
 import { Field } from "../field";
 import { ConstructionLine } from "./construction-line";
 
 export function ConstructionTitle({ construction }: { construction: Construction }): ReactNode {
+  const title = capitalize(CONSTRUCTION_TERMS[construction.type]);
+  useAnnouncement(title);
   return (
     <View style={{ flexShrink: 1, gap: 2 }}>
       <AppText role="heading" aria-live="polite" variant="heading">
-        {capitalize(CONSTRUCTION_TERMS[construction.type])}
+        {title}
       </AppText>
       <ConstructionLine type={construction.type} />
     </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Icon } from "@/lib/components/icon";
 import { OptionSheet } from "@/lib/components/option-sheet";
@@ -26,16 +26,11 @@ export function PickerRow<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const title = capitalize(label);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <Touchable
         aria-label={`${title}: ${describeOption(value)}`}
-        onPress={openPicker}
+        onPress={() => setIsOpen(true)}
         style={styles.row}
       >
         <View style={styles.texts}>
