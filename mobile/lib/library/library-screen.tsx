@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { IconButton } from "@/lib/components/icon-button";
 import { Screen } from "@/lib/components/screen";
 import { TabHeader } from "@/lib/components/top-bar";
@@ -51,7 +50,6 @@ export function LibraryScreen(): ReactNode {
     [],
   );
   const openMenu = useCallback((entry: CatalogEntry) => {
-    Keyboard.dismiss();
     setOverlay({ type: "menu", entry });
   }, []);
 

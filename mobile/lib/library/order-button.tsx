@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { IconButton } from "@/lib/components/icon-button";
 import { OptionSheet } from "@/lib/components/option-sheet";
 
@@ -15,14 +14,9 @@ export function OrderButton<Order>({ orders, order, getLabel, onChange }: Props<
   const { t } = useTranslation("library");
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <IconButton icon="sort" label={t("order.title")} onPress={openSheet} />
+      <IconButton icon="sort" label={t("order.title")} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
           title={t("order.title")}

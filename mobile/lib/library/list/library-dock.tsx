@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { IconButton } from "@/lib/components/icon-button";
 import type { CatalogEntry } from "@/lib/store/catalog-entry";
 import { SPACING } from "@/lib/theme/theme";
@@ -28,11 +28,6 @@ export function LibraryDock({ entries, criteria, onChange }: Props): ReactNode {
     onChange: (filters) => onChange({ filters }),
   };
 
-  function openFilterSheet(): void {
-    Keyboard.dismiss();
-    setIsFilterSheetOpen(true);
-  }
-
   return (
     <SearchDock
       label={t("search.label")}
@@ -52,7 +47,11 @@ export function LibraryDock({ entries, criteria, onChange }: Props): ReactNode {
         )
       }
     >
-      <IconButton icon="filter" label={t("filters.title")} onPress={openFilterSheet} />
+      <IconButton
+        icon="filter"
+        label={t("filters.title")}
+        onPress={() => setIsFilterSheetOpen(true)}
+      />
       <OrderButton
         orders={LIBRARY_ORDERS}
         order={criteria.order}
