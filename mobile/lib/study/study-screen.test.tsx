@@ -28,6 +28,14 @@ test("the translation stays hidden until the student asks for it after an attemp
   expect(screen.getByText(sentence.translation)).toBeVisible();
 });
 
+test("the summary of an unfinished session continues at the first sentence without an attempt", async () => {
+  await renderStudy();
+  await submitTranslation("Annibale partì");
+  await pressButton(`Media ${FIXED_SCORE}`);
+  await pressButton("Continua");
+  expect(screen.getByText(/^Frase 2 di/)).toBeVisible();
+});
+
 test("a model failure keeps the typed translation", async () => {
   await renderStudy({
     api: {

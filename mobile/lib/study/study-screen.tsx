@@ -57,6 +57,10 @@ export function StudyScreen({ passage }: PassageScreenProps): ReactNode {
 
   const showSentence = (sentenceIndex: number): void => setSession({ ...session, sentenceIndex });
   const openSummary = (): void => setIsSummaryOpen(true);
+  function continueSession(sentenceIndex: number): void {
+    setIsSummaryOpen(false);
+    showSentence(sentenceIndex);
+  }
   function restartSession(): void {
     setIsSummaryOpen(false);
     setSession({ sentenceIndex: 0, startedAfter: studyAttempts.at(-1)?.createdAt ?? "" });
@@ -98,6 +102,7 @@ export function StudyScreen({ passage }: PassageScreenProps): ReactNode {
           passage={passage}
           attempts={attempts}
           averageScore={averageScore}
+          onContinue={continueSession}
           onRestart={restartSession}
           onClose={() => setIsSummaryOpen(false)}
         />

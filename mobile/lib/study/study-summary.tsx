@@ -17,6 +17,7 @@ type Props = {
   passage: Passage;
   attempts: SessionAttempts;
   averageScore: number;
+  onContinue: (sentenceIndex: number) => void;
   onRestart: () => void;
   onClose: () => void;
 };
@@ -25,11 +26,13 @@ export function StudySummary({
   passage,
   attempts,
   averageScore,
+  onContinue,
   onRestart,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation("study");
   const topics = listRevisionTopics(passage, attempts);
+  const nextSentence = passage.sentences.find(({ id }) => !attempts.has(id));
 
   function openPassage(): void {
     onClose();
@@ -61,9 +64,16 @@ export function StudySummary({
         </View>
       ))}
       <DisclaimerNotice />
+      {nextSentence && (
+        <Button label={t("summary.continue")} onPress={() => onContinue(nextSentence.index)} />
+      )}
       <DialogActions>
         <Button variant="text" label={t("summary.restart")} onPress={onRestart} />
-        <Button label={t("summary.openPassage")} onPress={openPassage} />
+        <Button
+          variant={nextSentence ? "text" : "primary"}
+          label={t("summary.openPassage")}
+          onPress={openPassage}
+        />
       </DialogActions>
     </ResultsDialog>
   );
