@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { AppText } from "@/lib/components/app-text";
 import { Button } from "@/lib/components/button";
 import { FormTextField } from "@/lib/components/form-text-field";
 import { IconButton } from "@/lib/components/icon-button";
@@ -67,6 +68,9 @@ export function SourceEditor({
         {aboveText}
         {lastPaste && lastPaste.omittedLines.length > 0 && (
           <Notice message={t("editor.omittedLines", { count: lastPaste.omittedLines.length })}>
+            <AppText variant="captionStrong" numberOfLines={3}>
+              {lastPaste.omittedLines.join(" · ")}
+            </AppText>
             <Button
               variant="secondary"
               label={t("editor.restorePaste")}
