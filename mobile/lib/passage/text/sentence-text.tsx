@@ -7,7 +7,7 @@ import { getHighlights, HIGHLIGHTS, narrowSelection, type Selection } from "@/li
 import { WORD_INSET, type WordMark } from "@/lib/word/word-text";
 import { assignUnderlineLanes } from "./underline-lanes";
 import type { HighlightAnchors } from "./use-selection-scroll";
-import { WordCell } from "./word-cell";
+import { VERSE_INDENT, WordCell } from "./word-cell";
 import { splitWrittenWords, type WrittenWord } from "./written-words";
 
 export type SelectionProps = {
@@ -33,7 +33,8 @@ const SentenceWords = memo(function SentenceWords({
   selection,
   onSelect,
   anchors,
-}: SelectionProps & { sentence: Sentence }): ReactNode {
+  startsVerse,
+}: SelectionProps & { sentence: Sentence; startsVerse: boolean }): ReactNode {
   const fontScale = useFontScale();
   const cells = useMemo(() => {
     const words = splitWrittenWords(sentence);
@@ -66,6 +67,7 @@ const SentenceWords = memo(function SentenceWords({
         ref={anchorByIndex.get(index)}
         sentenceIndex={sentence.index}
         fontScale={fontScale}
+        isOutdented={index === 0 ? startsVerse : cell.word.startsLine}
         highlight={highlights[index]}
         onSelect={onSelect}
       />
@@ -79,13 +81,15 @@ export function SentenceText({
   selection,
   ...props
 }: SelectionProps & { sentences: Sentence[] }): ReactNode {
+  const isVerse = sentences.some(({ original }) => original.includes("\n"));
   return (
-    <View style={styles.text}>
-      {sentences.map((sentence) => (
+    <View style={[styles.text, isVerse && styles.verse]}>
+      {sentences.map((sentence, index) => (
         <SentenceWords
           {...props}
           key={sentence.index}
           sentence={sentence}
+          startsVerse={isVerse && index === 0}
           selection={narrowSelection(selection, [sentence])}
         />
       ))}
@@ -100,5 +104,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     marginHorizontal: -WORD_INSET,
   },
+  verse: { paddingLeft: VERSE_INDENT },
   lineBreak: { width: "100%" },
 });

@@ -9,11 +9,16 @@ import { WORD_INSET, WordText, type WordMark } from "@/lib/word/word-text";
 import type { UnderlineLanes } from "./underline-lanes";
 import type { WrittenWord } from "./written-words";
 
+/** The hanging indent of a verse that wraps. Smaller than the minimum width of a word. */
+export const VERSE_INDENT = 20;
+
 type Props = {
   sentenceIndex: number;
   word: WrittenWord;
   lanes: UnderlineLanes;
   fontScale: number;
+  /** The first word of a verse. */
+  isOutdented: boolean;
   highlight: Highlight | undefined;
   mark: WordMark | undefined;
   onSelect: (selection: Selection) => void;
@@ -31,6 +36,7 @@ export const WordCell = memo(function WordCell({
   word,
   lanes,
   fontScale,
+  isOutdented,
   highlight,
   mark,
   onSelect,
@@ -59,7 +65,7 @@ export const WordCell = memo(function WordCell({
   );
 
   return (
-    <View ref={ref} style={styles.cell}>
+    <View ref={ref} style={[styles.cell, isOutdented && styles.outdented]}>
       {tokenIndex === undefined ? (
         <View style={wordStyle}>{text}</View>
       ) : (
@@ -105,6 +111,7 @@ export const WordCell = memo(function WordCell({
 
 const styles = StyleSheet.create({
   cell: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%" },
+  outdented: { marginLeft: -VERSE_INDENT },
   word: { minWidth: 24, flexDirection: "row", alignItems: "flex-start", justifyContent: "center" },
   fill: { flexGrow: 1 },
   pressed: { opacity: 0.6 },
