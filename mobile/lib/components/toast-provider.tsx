@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { ToastContext, type ToastActions } from "@/lib/contexts/toast-context";
@@ -8,8 +8,8 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/lib/theme/theme";
 import { AppText } from "./app-text";
 
 const TOAST_DURATION_MS = 4500;
-/** Under the top bar, where neither the keyboard nor a sheet covers it. */
-const TOAST_TOP_OFFSET = 60;
+/** Clears the tab bar and the actions docked above it. */
+const TOAST_BOTTOM_OFFSET = 140;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { colors } = useTheme();
@@ -35,26 +35,33 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={actions}>
       {children}
-      {toast && (
-        <View style={[styles.overlay, { top: insets.top + TOAST_TOP_OFFSET }]}>
-          <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
+      {/* Always mounted, because it learns the keyboard's height only from keyboard events. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && (
+          <View
+            role="alert"
+            style={[
+              styles.toast,
+              { backgroundColor: colors.text, marginBottom: insets.bottom + TOAST_BOTTOM_OFFSET },
+            ]}
+          >
             <AppText style={{ color: colors.page }}>{toast.message}</AppText>
           </View>
-        </View>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: {
-    position: "absolute",
-    left: SPACING.lg,
-    right: SPACING.lg,
     alignItems: "center",
+    justifyContent: "flex-end",
+    paddingHorizontal: SPACING.lg,
     pointerEvents: "none",
   },
   toast: {
+    width: "100%",
     maxWidth: MAX_CONTENT_WIDTH.narrow,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
