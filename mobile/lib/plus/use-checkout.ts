@@ -40,7 +40,8 @@ export function useCheckout(billing: Billing): Checkout {
 
   async function purchaseOffer(offerId: string): Promise<void> {
     const result = await billing.purchase(offerId);
-    if (result.status !== "purchased") throw new LocalizedError(t(`outcome.${result.status}`));
+    if (result.status === "cancelled") return showToast(t("outcome.cancelled"));
+    if (result.status !== "purchased") throw new LocalizedError(t("outcome.refused"));
     try {
       await activatePlus(result.receipt);
     } catch (error) {

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Button } from "@/lib/components/button";
 import { Divider } from "@/lib/components/card";
-import { ErrorNotice } from "@/lib/components/notice";
+import { ErrorNotice, Notice } from "@/lib/components/notice";
 import { Owl } from "@/lib/components/owl";
 import { ScreenScroll } from "@/lib/components/screen";
 import { useServices } from "@/lib/contexts/services-context";
@@ -66,9 +66,13 @@ export function PasswordStep({ email }: { email: string }): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={() => signIn.run()}
       />
-      <ErrorNotice
-        message={signIn.errorMessage ?? (signOutReason && t(`signOutReason.${signOutReason}`))}
-      />
+      <ErrorNotice message={signIn.errorMessage} />
+      {signOutReason && !signIn.errorMessage && (
+        <Notice
+          tone={signOutReason === "expired" ? "danger" : "neutral"}
+          message={t(`signOutReason.${signOutReason}`)}
+        />
+      )}
       <View>
         <Button label={t("submit")} onPress={signIn.run} isLoading={signIn.isPending} />
         <Button
