@@ -104,7 +104,7 @@ test("Account and its pages are accessible", async ({ page, student }) => {
   for (const name of [
     "Tema e dimensione del testo",
     "Cambia password",
-    "Che cosa lascia il telefono",
+    "Dove vanno i tuoi dati",
     "Licenze di terze parti",
   ]) {
     await page.getByRole("button", { name }).click();

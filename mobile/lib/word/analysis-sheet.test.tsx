@@ -47,7 +47,7 @@ test("a contradicted word is marked in the text and shows the objection", async 
   expect(
     await screen.findByText("Con questa analisi «hostibus» non concorda con «victis»."),
   ).toBeOnTheScreen();
-  expect(screen.getByText("Letture possibili")).toBeOnTheScreen();
+  expect(screen.getByText("Analisi possibili")).toBeOnTheScreen();
 });
 
 test("the inflection table opens at the form of the text", async () => {
