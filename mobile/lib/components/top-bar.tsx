@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/lib/theme/theme";
+import { SPACING, type TextVariant } from "@/lib/theme/theme";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 
@@ -12,18 +12,25 @@ export function goBack(): void {
   else router.replace("/");
 }
 
+type TopBarProps = PropsWithChildren<{
+  title?: string;
+  titleVariant?: TextVariant;
+  onBack?: () => void;
+}>;
+
 /** A back arrow, with `children` as actions on the right. `title` is for a screen with no room below. */
 export function TopBar({
   title,
+  titleVariant = "heading",
   onBack = goBack,
   children,
-}: PropsWithChildren<{ title?: string; onBack?: () => void }>): ReactNode {
+}: TopBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       <IconButton icon="back" label={t("back")} onPress={onBack} />
       {title ? (
-        <AppText role="heading" variant="heading" style={styles.inlineTitle}>
+        <AppText role="heading" variant={titleVariant} style={styles.inlineTitle}>
           {title}
         </AppText>
       ) : null}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/lib/components/app-text";
 import type { AnalyzedWord } from "./analyzed-word";
 import { Field, FieldRow } from "./field";
+import { formatParadigm } from "./format-paradigm";
 import { ReadingLine } from "./reading-line";
 
 type Props = { language: Language; word: AnalyzedWord; entry: VocabularyEntry | undefined };
@@ -32,7 +33,7 @@ export function WordMorphology({ language, word, entry }: Props): ReactNode {
         </Field>
         {paradigm !== lemma && (
           <Field label={t(isParadigmGenerated ? "fields.generatedParadigm" : "fields.paradigm")}>
-            <AppText variant="ancientSmall">{paradigm}</AppText>
+            <AppText variant="ancientSmall">{formatParadigm(paradigm)}</AppText>
           </Field>
         )}
       </FieldRow>

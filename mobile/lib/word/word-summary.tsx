@@ -10,6 +10,7 @@ import { capitalize } from "@/lib/i18n/capitalize";
 import { SPACING } from "@/lib/theme/theme";
 import { describeWordClass, listWrittenParts, type AnalyzedWord } from "./analyzed-word";
 import { WrappingRow } from "./field";
+import { formatParadigm } from "./format-paradigm";
 import type { Selection } from "./selection";
 import { StatusBadge } from "./word-check";
 
@@ -61,7 +62,7 @@ export function WordSummary({ language, sentence, word, entry, onSelect }: Props
         <AppText>
           {capitalize(parse)}
           {t("fromParadigm")}
-          <AppText variant="ancientSmall">{token.paradigm}</AppText>
+          <AppText variant="ancientSmall">{formatParadigm(token.paradigm)}</AppText>
         </AppText>
       )}
     </View>

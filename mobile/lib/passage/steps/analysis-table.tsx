@@ -9,6 +9,7 @@ import { useTheme } from "@/lib/contexts/theme-context";
 import { useScaledWidth } from "@/lib/hooks/use-font-scale";
 import { SPACING } from "@/lib/theme/theme";
 import { describeFunction, listWords, type AnalyzedWord } from "@/lib/word/analyzed-word";
+import { formatParadigm } from "@/lib/word/format-paradigm";
 import { ReadingLine } from "@/lib/word/reading-line";
 import { StatusBadge } from "@/lib/word/word-check";
 
@@ -46,7 +47,7 @@ function WordRow({ language, word, columnCount }: RowProps): ReactNode {
       <View role="cell" style={!isStacked && styles.parse}>
         <ReadingLine language={language} reading={{ pos: token.pos, ...word.features }} />
         {token.paradigm !== token.surface && (
-          <AppText variant="ancientSmall">{token.paradigm}</AppText>
+          <AppText variant="ancientSmall">{formatParadigm(token.paradigm)}</AppText>
         )}
         {columnCount < 3 && functionText}
       </View>

@@ -14,6 +14,7 @@ import { useTheme } from "@/lib/contexts/theme-context";
 import { getDisplayTitle } from "@/lib/library/display-title";
 import { SPACING } from "@/lib/theme/theme";
 import { WrappingRow } from "@/lib/word/field";
+import { formatParadigm } from "@/lib/word/format-paradigm";
 import { NoAnalysisScreen } from "../passage-loader";
 import type { PassageScreenProps } from "../passage-route";
 import {
@@ -33,7 +34,8 @@ function VocabularyRow({
 }): ReactNode {
   const { t } = useTranslation("passage");
   const { colors } = useTheme();
-  const { lemma, paradigm, pos, index } = item.token;
+  const { lemma, pos, index } = item.token;
+  const paradigm = formatParadigm(item.token.paradigm);
   const params = { id: passageId, sentence: item.sentenceIndex, token: index };
   return (
     <Touchable

@@ -18,6 +18,7 @@ import {
   findWord,
   type AnalyzedWord,
 } from "../analyzed-word";
+import { formatParadigm } from "../format-paradigm";
 import { GroupChips } from "./group-chips";
 import { InflectionGrid } from "./inflection-grid";
 import { findMarkedForms, includesAny } from "./marked-forms";
@@ -95,10 +96,7 @@ function InflectionTables({ language, word, entry, inflection }: Props): ReactNo
       contentContainerStyle={{ gap: SPACING.md }}
     >
       <View>
-        <AppText role="heading" variant="ancientTitle">
-          {entry.lemma}
-        </AppText>
-        <AppText variant="ancientSmall">{entry.paradigm}</AppText>
+        <AppText variant="ancientSmall">{formatParadigm(entry.paradigm)}</AppText>
         <AppText variant="partOfSpeech" color="textMuted">
           {describeWordClass(language, entry.pos, inflection)}
         </AppText>
@@ -160,7 +158,7 @@ export function InflectionScreen({
   if (!word || !entry?.inflection) return <NoAnalysisScreen />;
   return (
     <Screen>
-      <TopBar />
+      <TopBar title={entry.lemma} titleVariant="ancientTitle" />
       <InflectionTables
         language={passage.language}
         word={word}

@@ -1,0 +1,6 @@
+const WORD_JOINER = "\u2060";
+
+/** Prevents a line break between an ending and its hyphen, as in "pugno, -as". */
+export function formatParadigm(paradigm: string): string {
+  return paradigm.replaceAll(" -", ` -${WORD_JOINER}`);
+}
