@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test, toggleDevSwitch } from "./support/fixtures";
 import { takeSignInMail } from "./support/inbox";
-import { expectNoOverflow } from "./support/layout";
+import { expectNoBrokenWords, expectNoOverflow } from "./support/layout";
 import {
   createEmail,
   createReadyPassage,
@@ -21,6 +21,7 @@ function clickButton(page: Page, name: string | RegExp) {
 async function expectUsableScreen(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await expectNoOverflow(page);
+  await expectNoBrokenWords(page);
   await expectAccessible(page);
 }
 
@@ -68,7 +69,7 @@ test("Account, its pages and the paywall fit doubled text", async ({ page, stude
   await visitScreen(page, "Scopri Plus", "Attiva Plus");
   await visitScreen(page, "Tema e dimensione del testo", "Doppio");
   await visitScreen(page, "Cambia password", "Nuova password");
-  await visitScreen(page, "Che cosa lascia il telefono", "Le foto restano qui");
+  await visitScreen(page, "Dove vanno i tuoi dati", "Le foto restano qui");
   await visitScreen(page, "Licenze di terze parti", "grazie a questi progetti");
   await clickButton(page, "Elimina account");
   await expectUsableScreen(page, "Elimina tutto");

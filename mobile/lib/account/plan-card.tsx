@@ -19,7 +19,7 @@ export function PlanCard(): ReactNode {
   return (
     <Card>
       <View style={styles.block}>
-        <AppText variant="heading">{email}</AppText>
+        <AppText variant="bodyStrong">{email}</AppText>
         {hasPlus && planExpiresAt ? (
           <View style={styles.row}>
             <PlusBadge />

@@ -5,6 +5,7 @@ import { AppText } from "@/lib/components/app-text";
 import { Button } from "@/lib/components/button";
 import { ScreenScroll } from "@/lib/components/screen";
 import { SegmentedControl } from "@/lib/components/segmented-control";
+import { useIsCompact } from "@/lib/hooks/use-font-scale";
 import type { PhotoSource } from "@/lib/services/services";
 import { SPACING } from "@/lib/theme/theme";
 import { QuotaCounter } from "./quota-counter";
@@ -29,6 +30,7 @@ export function CaptureStart({
   onType,
 }: Props): ReactNode {
   const { t } = useTranslation("capture");
+  const isCompact = useIsCompact();
   const alternatives = [
     { icon: "gallery", label: t("start.gallery"), onPress: () => onPickPhoto("gallery") },
     { icon: "paste", label: t("start.paste"), onPress: onPaste },
@@ -39,7 +41,7 @@ export function CaptureStart({
     <ScreenScroll>
       <QuotaCounter />
       <View style={styles.introduction}>
-        <Viewfinder />
+        {!isCompact && <Viewfinder />}
         <AppText role="heading" variant="heading" isCentered style={styles.heading}>
           {t("start.heading")}
         </AppText>

@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactNode } from "react";
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useFontScale } from "@/lib/hooks/use-font-scale";
 
 const GLYPHS = {
   account: "account-circle-outline",
@@ -78,16 +79,20 @@ const GLYPHS = {
 } as const;
 export type IconName = keyof typeof GLYPHS;
 
+/** An icon grows with the text up to this size, which still fits a touch target. */
+const MAX_SCALED_SIZE = 28;
+
 type Props = { name: IconName; size?: number; color?: string };
 
 /** Decorative: the control or the text beside it carries the accessible name. */
 export function Icon({ name, size = 24, color }: Props): ReactNode {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return (
     <MaterialCommunityIcons
       aria-hidden
       name={GLYPHS[name]}
-      size={size}
+      size={Math.max(size, Math.min(size * fontScale, MAX_SCALED_SIZE))}
       color={color ?? colors.text}
     />
   );

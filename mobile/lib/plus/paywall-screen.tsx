@@ -10,6 +10,7 @@ import { Owl } from "@/lib/components/owl";
 import { Screen, ScreenScroll } from "@/lib/components/screen";
 import { ScreenTitle, TopBar } from "@/lib/components/top-bar";
 import { useServices } from "@/lib/contexts/services-context";
+import { useIsCompact } from "@/lib/hooks/use-font-scale";
 import { formatDate } from "@/lib/i18n/format-date";
 import { useAccount } from "@/lib/store/use-account";
 import { SPACING } from "@/lib/theme/theme";
@@ -23,6 +24,7 @@ export function PaywallScreen(): ReactNode {
   const { reason } = useLocalSearchParams<{ reason?: PaywallReason }>();
   const { billing } = useServices();
   const { account } = useAccount();
+  const isCompact = useIsCompact();
   const subtitle =
     reason === "quota"
       ? t("reason.quota", {
@@ -39,7 +41,7 @@ export function PaywallScreen(): ReactNode {
           <View style={styles.titles}>
             <ScreenTitle title={t("title")} subtitle={subtitle} />
           </View>
-          <Owl mood="happy" size={88} />
+          {!isCompact && <Owl mood="happy" size={88} />}
         </View>
         <Card>
           {BENEFITS.map((benefit) => (

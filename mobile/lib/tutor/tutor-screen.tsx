@@ -70,7 +70,7 @@ function SentenceChat({ passage, sentence, tokenIndex }: Props): ReactNode {
       <ScreenScroll
         ref={scrollRef}
         tabIndex={0}
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={() => !isEmpty && scrollRef.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.conversation}
       >
         <DisclaimerNotice />

@@ -36,6 +36,28 @@ function findOverflows() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Runs in the page. An email address has no spaces, so it may break anywhere. */
+function findBrokenWords() {
+  const brokenWords: string[] = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    if (node.textContent!.includes("@")) continue;
+    for (const { 0: word, index } of node.textContent!.matchAll(/\p{L}+/gu)) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lineTops.size > 1) brokenWords.push(word);
+    }
+  }
+  return brokenWords;
+}
+
+/** Fails on any word that is split across lines because it is wider than its container. */
+export async function expectNoBrokenWords(page: Page) {
+  expect(await page.evaluate(findBrokenWords)).toEqual([]);
+}
+
 /** Fails on any text or control that is outside the viewport and cannot be scrolled into it. */
 export async function expectNoOverflow(page: Page) {
   // Polled, because a sheet slides in from outside the viewport.
