@@ -2,5 +2,5 @@ import { router } from "expo-router";
 
 /** Without a `position`, the passage reopens where the student left it. */
 export function openPassage(id: string, position?: { sentence: number }): void {
-  router.push({ pathname: "/passage/[id]", params: { id, ...position } });
+  router.navigate({ pathname: "/passage/[id]", params: { id, ...position } });
 }

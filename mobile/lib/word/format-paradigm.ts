@@ -4,3 +4,10 @@ const WORD_JOINER = "\u2060";
 export function formatParadigm(paradigm: string): string {
   return paradigm.replaceAll(" -", ` -${WORD_JOINER}`);
 }
+
+/** The text that follows `lemma` in a dictionary entry. */
+export function formatParadigmAfterLemma(paradigm: string, lemma: string): string {
+  return formatParadigm(
+    paradigm.startsWith(lemma) ? paradigm.slice(lemma.length) : ` (${paradigm})`,
+  );
+}

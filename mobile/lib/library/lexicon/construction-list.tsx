@@ -23,7 +23,7 @@ export function ConstructionList({ items }: { items: ConstructionItem[] }): Reac
             description={describeUsage(item)}
             trailing={<Icon name="next" color={colors.textMuted} />}
             onPress={() =>
-              router.push({ pathname: "/lexicon/construction", params: { type: item.type } })
+              router.navigate({ pathname: "/lexicon/construction", params: { type: item.type } })
             }
           />
         ))}

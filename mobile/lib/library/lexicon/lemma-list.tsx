@@ -9,6 +9,7 @@ import { DisclaimerNotice } from "@/lib/components/notice";
 import { Touchable } from "@/lib/components/touchable";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { SPACING } from "@/lib/theme/theme";
+import { formatParadigmAfterLemma } from "@/lib/word/format-paradigm";
 import { ListCaption } from "../list-caption";
 import { OrderButton } from "../order-button";
 import { SearchDock } from "../search-dock";
@@ -34,7 +35,7 @@ const LemmaRow = memo(function LemmaRow(props: {
   return (
     <Touchable
       role="link"
-      onPress={() => router.push({ pathname: "/lexicon/lemma", params: { language, lemma } })}
+      onPress={() => router.navigate({ pathname: "/lexicon/lemma", params: { language, lemma } })}
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
     >
       <View style={styles.texts}>
@@ -42,7 +43,7 @@ const LemmaRow = memo(function LemmaRow(props: {
           <View key={paradigm}>
             <AppText variant="ancientSmall" color="textMuted" numberOfLines={2}>
               <AppText variant="ancientStrong">{lemma}</AppText>
-              {paradigm.startsWith(lemma) ? paradigm.slice(lemma.length) : ` ${paradigm}`}
+              {formatParadigmAfterLemma(paradigm, lemma)}
             </AppText>
             <AppText variant="caption" numberOfLines={1}>
               {meanings.join("; ")}

@@ -9,6 +9,7 @@ import { TopBar } from "@/lib/components/top-bar";
 import { selectEntries } from "@/lib/store/selectors";
 import { useUserSelector } from "@/lib/store/store-context";
 import { SPACING } from "@/lib/theme/theme";
+import { formatParadigm } from "@/lib/word/format-paradigm";
 import { getLearningIndex } from "../learning-index";
 import { useIndexDocuments } from "../use-index-documents";
 import { describeUsage } from "./describe-usage";
@@ -31,7 +32,9 @@ function LemmaHeader({ item }: { item: LexiconItem }): ReactNode {
             <AppText variant="partOfSpeech" color="textMuted">
               {partsOfSpeech.map((pos) => PART_OF_SPEECH_TERMS[pos]).join(", ")}
             </AppText>
-            {paradigm !== item.lemma && <AppText variant="ancientSmall">{paradigm}</AppText>}
+            {paradigm !== item.lemma && (
+              <AppText variant="ancientSmall">{formatParadigm(paradigm)}</AppText>
+            )}
             {meanings.length > 0 && <AppText variant="bodyStrong">{meanings.join("; ")}</AppText>}
           </View>
         ))}

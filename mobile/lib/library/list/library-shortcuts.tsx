@@ -16,14 +16,14 @@ export function LibraryShortcuts(): ReactNode {
           variant="secondary"
           icon="vocabulary"
           label={t("lexicon.title")}
-          onPress={() => router.push("/lexicon")}
+          onPress={() => router.navigate("/lexicon")}
           style={styles.button}
         />
         <Button
           variant="secondary"
           icon="progress"
           label={t("progress.title")}
-          onPress={() => router.push("/progress")}
+          onPress={() => router.navigate("/progress")}
           style={styles.button}
         />
       </View>

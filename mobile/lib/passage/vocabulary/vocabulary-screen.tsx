@@ -14,7 +14,7 @@ import { useTheme } from "@/lib/contexts/theme-context";
 import { getDisplayTitle } from "@/lib/library/display-title";
 import { SPACING } from "@/lib/theme/theme";
 import { WrappingRow } from "@/lib/word/field";
-import { formatParadigm } from "@/lib/word/format-paradigm";
+import { formatParadigmAfterLemma } from "@/lib/word/format-paradigm";
 import { NoAnalysisScreen } from "../passage-loader";
 import type { PassageScreenProps } from "../passage-route";
 import {
@@ -34,8 +34,7 @@ function VocabularyRow({
 }): ReactNode {
   const { t } = useTranslation("passage");
   const { colors } = useTheme();
-  const { lemma, pos, index } = item.token;
-  const paradigm = formatParadigm(item.token.paradigm);
+  const { lemma, paradigm, pos, index } = item.token;
   const params = { id: passageId, sentence: item.sentenceIndex, token: index };
   return (
     <Touchable
@@ -45,7 +44,7 @@ function VocabularyRow({
       <View style={styles.entry}>
         <AppText variant="ancientSmall" color="textMuted">
           <AppText variant="ancientStrong">{lemma}</AppText>
-          {paradigm.startsWith(lemma) ? paradigm.slice(lemma.length) : ` (${paradigm})`}
+          {formatParadigmAfterLemma(paradigm, lemma)}
         </AppText>
         <WrappingRow>
           <AppText variant="partOfSpeech" color="textMuted">
