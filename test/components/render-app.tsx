@@ -79,3 +79,7 @@ export async function renderApp({
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name }));
 }
+
+export async function pressRadio(name: string) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}

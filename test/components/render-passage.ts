@@ -1,4 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { createPassage } from "../fixtures/passages";
 import { renderApp } from "./render-app";
 
@@ -9,8 +8,4 @@ export function renderPassage(
   options: Parameters<typeof renderApp>[0] = {},
 ) {
   return renderApp({ url: `/passage/${passage.id}${path}`, passages: [passage], ...options });
-}
-
-export async function pressControl(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }

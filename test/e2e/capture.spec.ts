@@ -2,13 +2,13 @@ import type { Page } from "@playwright/test";
 import { SAMPLE_TEXTS } from "../../dev/samples";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test, toggleDevSwitch } from "./support/fixtures";
+import { getButton } from "./support/locators";
 import { createReadyPassage, signIn, type Student } from "./support/student";
 
 const LATIN_PHOTO = "dev/samples/photos/caesar-gaul.jpg";
 const GREEK_PHOTO = "dev/samples/photos/aesop-lion-mouse.jpg";
 const SHORT_TEXT = "Puella rosam amat. Nauta insulam videt.";
 
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const getTextField = (page: Page) => page.getByRole("textbox", { name: "Testo", exact: true });
 const openCaptureTab = (page: Page) => page.getByRole("tab", { name: "Fotografa" }).click();
 

@@ -4,6 +4,7 @@ import { SAMPLE_TEXTS } from "../../dev/samples";
 import { expectAccessible } from "./support/accessibility";
 import { PORTS } from "./support/addresses";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
 import { createReadyPassage, signIn, type Student } from "./support/student";
 
 const findSample = (name: string) => SAMPLE_TEXTS.find((sample) => sample.name === name)!;
@@ -12,7 +13,6 @@ const FABRICIUS = findSample("eutropius-fabricius");
 const SOCRATES = findSample("plato-socrates");
 
 const isApiUrl = ({ port }: URL) => port === PORTS.PORT;
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const getRow = (page: Page, { title }: { title: string }) =>
   page.getByRole("link", { name: title });
 

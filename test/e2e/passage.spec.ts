@@ -1,12 +1,9 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { SAMPLE_TEXTS } from "../../dev/samples";
 import { expectAccessible } from "./support/accessibility";
 import { expect, setServerSwitches, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
 import { createReadyPassage, signIn, type Student } from "./support/student";
-
-function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("button", { name, exact: true });
-}
 
 function getSentence(page: Page, number: number) {
   return page.getByRole("group", { name: `Frase ${number}`, exact: true });

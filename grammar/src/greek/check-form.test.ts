@@ -1,11 +1,10 @@
 import { describe, expect, it } from "vitest";
-import { parseTag } from "../tags";
+import { parseClaim } from "../../../test/fixtures/claims";
 import { checkForm } from "./check-form";
 
 /** `text` is the surface, lemma, part of speech and tag. */
 function checkClaim(text, paradigm?) {
-  const [surface, lemma, pos, ...codes] = text.split(" ");
-  return checkForm({ surface, lemma, pos, paradigm, ...parseTag(codes.join(" ")) });
+  return checkForm({ ...parseClaim(text), paradigm });
 }
 
 describe("checkForm", () => {

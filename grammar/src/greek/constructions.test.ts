@@ -1,22 +1,15 @@
 import { describe, expect, it } from "vitest";
+import { parseClaim } from "../../../test/fixtures/claims";
 import { checkClaims } from "../check/check-claims";
-import { parseTag } from "../tags";
 import { greekEngine } from "./engine";
 
 /** Each line is a surface, lemma, part of speech, tag, function, and head counted from 1. */
 function listContradictedWords(lines) {
   const claims = lines.split("\n").map((line) => {
-    const [surface, lemma, pos, ...codes] = line.trim().split(" ");
-    const [logicalFunction, head] = codes.splice(-2);
+    const fields = line.trim().split(" ");
+    const [logicalFunction, head] = fields.splice(-2);
     const headIndex = head === "0" ? null : Number(head) - 1;
-    return {
-      surface,
-      lemma,
-      pos,
-      ...parseTag(codes.join(" ")),
-      function: logicalFunction,
-      headIndex,
-    };
+    return { ...parseClaim(fields.join(" ")), function: logicalFunction, headIndex };
   });
   const checks = checkClaims(greekEngine, claims);
   return claims.filter((_, index) => checks[index].objection).map(({ surface }) => surface);

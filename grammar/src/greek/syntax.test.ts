@@ -1,12 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { parseClaim } from "../../../test/fixtures/claims";
 import { checkClaims } from "../check/check-claims";
-import { parseTag } from "../tags";
 import { greekEngine } from "./engine";
-
-function parseClaim(text) {
-  const [surface, lemma, pos, ...codes] = text.split(" ");
-  return { surface, lemma, pos, ...parseTag(codes.join(" ")) };
-}
 
 function findObjection(dependent, logicalFunction, head) {
   const claims = [

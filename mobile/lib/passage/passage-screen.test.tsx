@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { pressControl, renderPassage } from "../../../test/components/render-passage";
+import { pressButton, pressRadio } from "../../../test/components/render-app";
+import { renderPassage } from "../../../test/components/render-passage";
 import { createDraft, createPassage } from "../../../test/fixtures/passages";
 
 const TRANSLATION = "Sconfitti i nemici, Cesare partì per la grande Gallia.";
@@ -12,7 +13,7 @@ test("a ready passage shows its translation under the disclaimer", async () => {
 
 test("the whole-text view has no sentence cards", async () => {
   await renderPassage();
-  await pressControl("Testo intero", "radio");
+  await pressRadio("Testo intero");
   expect(screen.getByText(TRANSLATION)).toBeOnTheScreen();
   expect(screen.queryByText("Frase 1")).not.toBeOnTheScreen();
 });
@@ -27,13 +28,13 @@ test("a double tap opens a screen once", async () => {
 
 test("a draft is generated on request", async () => {
   await renderPassage("", createDraft());
-  await pressControl("Genera");
+  await pressButton("Genera");
   await waitFor(() => expect(screen.queryByText("Bozza")).not.toBeOnTheScreen());
 });
 
 test("a draft opens the paywall when the quota is used up", async () => {
   await renderPassage("", createDraft(), { switches: { quotaExceeded: true } });
-  await pressControl("Genera");
+  await pressButton("Genera");
   expect(await screen.findByText(/Chiosa Plus/)).toBeOnTheScreen();
 });
 
@@ -77,24 +78,24 @@ test("an unknown id says that the passage is missing", async () => {
 
 test("the tutor asks for a connection offline instead of opening the paywall", async () => {
   await renderPassage("", createPassage(), { isOffline: true });
-  await pressControl("Tutor");
+  await pressButton("Tutor");
   expect(await screen.findByText("Serve la connessione")).toBeOnTheScreen();
   expect(screen.queryByText(/Chiosa Plus/)).not.toBeOnTheScreen();
 });
 
 test("a new title shows at once offline", async () => {
   await renderPassage("", createPassage(), { isOffline: true });
-  await pressControl("Altre azioni");
-  await pressControl("Rinomina");
+  await pressButton("Altre azioni");
+  await pressButton("Rinomina");
   fireEvent.changeText(screen.getByLabelText("Titolo"), "La partenza");
-  await pressControl("Salva");
+  await pressButton("Salva");
   expect(await screen.findByText("La partenza")).toBeOnTheScreen();
 });
 
 test("an empty translation correction is refused", async () => {
   await renderPassage("/correct-translation?sentence=0");
   fireEvent.changeText(await screen.findByLabelText("La tua traduzione"), " ");
-  await pressControl("Salva");
+  await pressButton("Salva");
   expect(await screen.findByText("Scrivi la tua traduzione")).toBeOnTheScreen();
 });
 

@@ -2,15 +2,11 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { ApiError } from "@/lib/services/api";
 import { FIXED_PLUS_ACCOUNT } from "../../../dev/app/fixed-api";
 import { FIXED_PASSAGE } from "../../../dev/samples/fixed-passage";
-import { pressButton, renderApp } from "../../../test/components/render-app";
+import { pressButton } from "../../../test/components/render-app";
+import { renderPassage } from "../../../test/components/render-passage";
 
 function renderQuiz(options = {}) {
-  return renderApp({
-    url: `/passage/${FIXED_PASSAGE.id}/quiz`,
-    account: FIXED_PLUS_ACCOUNT,
-    passages: [FIXED_PASSAGE],
-    ...options,
-  });
+  return renderPassage("/quiz", FIXED_PASSAGE, { account: FIXED_PLUS_ACCOUNT, ...options });
 }
 
 async function answerFirstQuestion() {

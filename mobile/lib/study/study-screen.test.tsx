@@ -2,16 +2,13 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { ApiError } from "@/lib/services/api";
 import { FIXED_SCORE } from "../../../dev/app/fixed-api";
 import { FIXED_PASSAGE } from "../../../dev/samples/fixed-passage";
-import { pressButton, renderApp } from "../../../test/components/render-app";
+import { pressButton } from "../../../test/components/render-app";
+import { renderPassage } from "../../../test/components/render-passage";
 
 const [sentence] = FIXED_PASSAGE.sentences;
 
 function renderStudy(options = {}) {
-  return renderApp({
-    url: `/passage/${FIXED_PASSAGE.id}/study`,
-    passages: [FIXED_PASSAGE],
-    ...options,
-  });
+  return renderPassage("/study", FIXED_PASSAGE, options);
 }
 
 async function submitTranslation(text) {

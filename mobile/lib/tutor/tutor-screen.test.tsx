@@ -2,13 +2,12 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { ApiError } from "@/lib/services/api";
 import { FIXED_PLUS_ACCOUNT, FIXED_TUTOR_REPLY } from "../../../dev/app/fixed-api";
 import { FIXED_PASSAGE } from "../../../dev/samples/fixed-passage";
-import { pressButton, renderApp } from "../../../test/components/render-app";
+import { pressButton } from "../../../test/components/render-app";
+import { renderPassage } from "../../../test/components/render-passage";
 
 function renderTutor(query = "", options = {}) {
-  return renderApp({
-    url: `/passage/${FIXED_PASSAGE.id}/tutor?sentence=0${query}`,
+  return renderPassage(`/tutor?sentence=0${query}`, FIXED_PASSAGE, {
     account: FIXED_PLUS_ACCOUNT,
-    passages: [FIXED_PASSAGE],
     ...options,
   });
 }

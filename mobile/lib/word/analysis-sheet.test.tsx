@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { pressControl, renderPassage } from "../../../test/components/render-passage";
+import { pressButton, pressRadio } from "../../../test/components/render-app";
+import { renderPassage } from "../../../test/components/render-passage";
 import { createPassage } from "../../../test/fixtures/passages";
 
 test("a finite verb shows its tense and no case", async () => {
   await renderPassage();
-  await pressControl("est");
+  await pressButton("est");
   expect(await screen.findByRole("heading", { name: "profectus est" })).toBeOnTheScreen();
   expect(screen.getByText("perfetto")).toBeOnTheScreen();
   expect(screen.queryByText("Caso")).not.toBeOnTheScreen();
@@ -17,7 +18,7 @@ test("a participle shows its case", async () => {
 
 test("a construction shows its explanation and the model's note", async () => {
   await renderPassage();
-  await pressControl("ablativo assoluto");
+  await pressButton("ablativo assoluto");
   expect(await screen.findByText(/Un nome e un participio in ablativo/)).toBeOnTheScreen();
   expect(screen.getByText("nota su ablativo_assoluto")).toBeOnTheScreen();
 });
@@ -43,7 +44,7 @@ test("a contradicted word is marked in the text and shows the objection", async 
     otherReadings: [DATIVE_READING],
   });
   await renderPassage("", passage);
-  await pressControl("hostibus, da controllare");
+  await pressButton("hostibus, da controllare");
   expect(
     await screen.findByText("Con questa analisi «hostibus» non concorda con «victis»."),
   ).toBeOnTheScreen();
@@ -64,7 +65,7 @@ test("the inflection table says when its paradigm is generated", async () => {
 
 test("the correction form offers a case once the mood is participle", async () => {
   await renderPassage("/correct-word?sentence=0&token=6");
-  await pressControl("Modo: indicativo");
-  await pressControl("participio", "radio");
+  await pressButton("Modo: indicativo");
+  await pressRadio("participio");
   expect(await screen.findByRole("button", { name: "Caso: non indicato" })).toBeOnTheScreen();
 });
