@@ -5,11 +5,12 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { AppText } from "@/lib/components/app-text";
 import { Button } from "@/lib/components/button";
+import { FormScreen } from "@/lib/components/form-screen";
 import { FormTextField } from "@/lib/components/form-text-field";
 import { goBack, ScreenTitle } from "@/lib/components/top-bar";
 import { useToast } from "@/lib/contexts/toast-context";
+import { useDraftForm } from "@/lib/hooks/use-draft-form";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
-import { FormScreen, useDraftForm } from "./draft-form";
 import { NoAnalysisScreen } from "./passage-loader";
 import type { PassageScreenProps } from "./passage-route";
 

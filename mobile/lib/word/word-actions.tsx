@@ -2,9 +2,9 @@ import type { Passage, Sentence, VocabularyEntry } from "@chiosa/contract";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ActionLink, ActionLinkRow } from "@/lib/components/action-link";
 import { useToast } from "@/lib/contexts/toast-context";
-import { ActionLink, ActionLinkRow } from "@/lib/passage/actions/action-link";
-import { usePracticeLinks } from "@/lib/passage/actions/use-practice-links";
+import { usePracticeLinks } from "@/lib/practice/use-practice-links";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
 import type { AnalyzedWord } from "./analyzed-word";
 

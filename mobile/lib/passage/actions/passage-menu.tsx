@@ -10,13 +10,13 @@ import { OptionSheet } from "@/lib/components/option-sheet";
 import { goBack } from "@/lib/components/top-bar";
 import { DeletePassageDialog } from "@/lib/library/delete-passage-dialog";
 import { getDisplayTitle } from "@/lib/library/display-title";
+import { RenameDialog } from "@/lib/library/rename-dialog";
 import { usePdfOption } from "@/lib/pdf/use-pdf-option";
+import { usePracticeLinks } from "@/lib/practice/use-practice-links";
 import { useIsOnline } from "@/lib/store/use-is-online";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
 import { usePassagePhotos } from "@/lib/store/use-passage-photos";
 import { hasAnalysis } from "../generation-state";
-import { RenameDialog } from "./rename-dialog";
-import { usePracticeLinks } from "./use-practice-links";
 
 type Overlay = "menu" | "tutor" | "rename" | "regenerate" | "delete";
 

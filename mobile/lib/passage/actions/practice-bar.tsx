@@ -9,8 +9,8 @@ import { Icon, type IconName } from "@/lib/components/icon";
 import { Touchable } from "@/lib/components/touchable";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useIsCompact } from "@/lib/hooks/use-font-scale";
+import { usePracticeLinks } from "@/lib/practice/use-practice-links";
 import { SPACING } from "@/lib/theme/theme";
-import { usePracticeLinks } from "./use-practice-links";
 
 type ButtonProps = { icon: IconName; label: string; onPress: () => void };
 

@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Dialog } from "@/lib/components/dialog";
+import { FormActions } from "@/lib/components/form-screen";
 import { FormTextField } from "@/lib/components/form-text-field";
+import { useDraftForm } from "@/lib/hooks/use-draft-form";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
-import { FormActions, useDraftForm } from "../draft-form";
 
 const resolver = zodResolver(z.object({ title: titleSchema, author: authorSchema }));
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/lib/components/app-text";
-import { Icon, type IconName } from "@/lib/components/icon";
-import { Touchable } from "@/lib/components/touchable";
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+import { Touchable } from "./touchable";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { SPACING } from "@/lib/theme/theme";
 
