@@ -22,6 +22,17 @@ export const sentenceSchema = sentenceAnalysisSchema.extend({
 });
 export type Sentence = z.infer<typeof sentenceSchema>;
 
+/** Sets the correction of one token, or removes it with null. The result is in token order. */
+export function replaceWordCorrection(
+  corrections: Sentence["wordCorrections"],
+  tokenIndex: number,
+  correction: WordCorrection | null,
+): Sentence["wordCorrections"] {
+  const others = corrections.filter((existing) => existing.tokenIndex !== tokenIndex);
+  if (!correction) return others;
+  return [...others, { ...correction, tokenIndex }].sort((a, b) => a.tokenIndex - b.tokenIndex);
+}
+
 function applyWordCorrection(token: Token, correction: WordCorrection): Token {
   const { id, index, surface, start, end, headIndex, fullForm } = token;
   const isSameLemma = correction.lemma === token.lemma;

@@ -1,6 +1,7 @@
 import {
   LIMITS,
   passageSummarySchema,
+  replaceWordCorrection,
   type Account,
   type Passage,
   type QuizRun,
@@ -165,10 +166,11 @@ export function createFixedApi({
     correctWord({ params, body: { tokenIndex, correction } }) {
       const passage = findPassage(params.id);
       const sentence = findOrThrow(passage.sentences, ({ id }) => id === params.id);
-      sentence.wordCorrections = sentence.wordCorrections.filter(
-        (existing) => existing.tokenIndex !== tokenIndex,
+      sentence.wordCorrections = replaceWordCorrection(
+        sentence.wordCorrections,
+        tokenIndex,
+        correction,
       );
-      if (correction) sentence.wordCorrections.push({ ...correction, tokenIndex });
       return savePassage(passage);
     },
     scoreTranslation({ params, body }) {

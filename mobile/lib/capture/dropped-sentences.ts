@@ -1,7 +1,6 @@
 import type { Passage, Sentence } from "@chiosa/contract";
 import { splitPassageSentences } from "@chiosa/grammar";
-
-type Source = Pick<Passage, "language" | "sourceText">;
+import type { PassageSource } from "@/lib/sync/mutation";
 
 function hasStudentWork(passage: Passage, sentence: Sentence): boolean {
   return (
@@ -14,7 +13,7 @@ function hasStudentWork(passage: Passage, sentence: Sentence): boolean {
 }
 
 /** The sentences with attempts, chats or corrections that changing the source to `source` deletes. */
-export function findDroppedSentences(passage: Passage, source: Source): Sentence[] {
+export function findDroppedSentences(passage: Passage, source: PassageSource): Sentence[] {
   const unmatchedTexts = splitPassageSentences(source.language, source.sourceText).map(
     ({ text }) => text,
   );

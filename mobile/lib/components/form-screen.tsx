@@ -1,14 +1,14 @@
-import { type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { DraftFormActions } from "@/lib/hooks/use-draft-form";
+import { SPACING } from "@/lib/theme/theme";
 import { Button } from "./button";
 import { Divider } from "./card";
 import { DialogActions } from "./dialog";
 import { ErrorNotice } from "./notice";
 import { Screen, ScreenScroll } from "./screen";
 import { TopBar } from "./top-bar";
-import { SPACING } from "@/lib/theme/theme";
 
 export function FormActions({
   onSave,

@@ -1,4 +1,4 @@
-import { type FieldValues, type Resolver, type UseFormReturn } from "react-hook-form";
+import type { FieldValues, Resolver, UseFormReturn } from "react-hook-form";
 import { useAsyncAction } from "./use-async-action";
 import { useStoredForm } from "./use-stored-form";
 

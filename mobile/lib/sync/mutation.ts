@@ -1,5 +1,11 @@
 // An edit that waits in the outbox, and its effect on the device until the server has it.
-import type { Passage, PassageSummary, Sentence, WordCorrection } from "@chiosa/contract";
+import {
+  replaceWordCorrection,
+  type Passage,
+  type PassageSummary,
+  type Sentence,
+  type WordCorrection,
+} from "@chiosa/contract";
 import { createSummaryEntry, getOpening, type CatalogEntry } from "../store/catalog-entry";
 
 export type PassageSource = Pick<Passage, "language" | "sourceText">;
@@ -69,8 +75,7 @@ function correctSentence(
     return { ...sentence, translationCorrection: mutation.translation };
   }
   const { tokenIndex, correction } = mutation;
-  const wordCorrections = sentence.wordCorrections.filter((item) => item.tokenIndex !== tokenIndex);
-  if (correction) wordCorrections.push({ ...correction, tokenIndex });
+  const wordCorrections = replaceWordCorrection(sentence.wordCorrections, tokenIndex, correction);
   return { ...sentence, wordCorrections };
 }
 

@@ -1,4 +1,4 @@
-import type { PassageSummary } from "@chiosa/contract";
+import { replaceWordCorrection, type PassageSummary } from "@chiosa/contract";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../db/database";
@@ -28,24 +28,16 @@ function correctSentence(
   });
 }
 
-function replaceWordCorrection(
-  { analysis, wordCorrections }: SentenceRow,
-  { tokenIndex, correction }: RouteInput<"correctWord">["body"],
-): Corrections["wordCorrections"] {
-  const others = wordCorrections.filter((existing) => existing.tokenIndex !== tokenIndex);
-  if (!correction) return others;
-  if (!analysis?.tokens[tokenIndex]) throw new HttpError("not_found");
-  return [...others, { ...correction, tokenIndex }].sort((a, b) => a.tokenIndex - b.tokenIndex);
-}
-
 export function addCorrectionRoutes(router: Router, { database }: ServerContext): void {
   router.addRoute("correctTranslation", (input) =>
     correctSentence(database, input, () => ({ translationCorrection: input.body.translation })),
   );
 
   router.addRoute("correctWord", (input) =>
-    correctSentence(database, input, (sentence) => ({
-      wordCorrections: replaceWordCorrection(sentence, input.body),
-    })),
+    correctSentence(database, input, ({ analysis, wordCorrections }) => {
+      const { tokenIndex, correction } = input.body;
+      if (correction && !analysis?.tokens[tokenIndex]) throw new HttpError("not_found");
+      return { wordCorrections: replaceWordCorrection(wordCorrections, tokenIndex, correction) };
+    }),
   );
 }
