@@ -12,12 +12,14 @@ import { ScreenScroll } from "@/lib/components/screen";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { useAsyncAction } from "@/lib/hooks/use-async-action";
+import { HighlightedText } from "@/lib/library/highlighted-text";
 import { ActionDock, AnswerDock } from "@/lib/practice/answer-dock";
 import { signalOutcome } from "@/lib/practice/signal-outcome";
 import { useApi } from "@/lib/store/use-api";
 import { useFormDraft } from "@/lib/store/use-form-draft";
 import { usePassageActions } from "@/lib/store/use-passage-actions";
 import { SPACING } from "@/lib/theme/theme";
+import { findQuotedSpans } from "./quoted-spans";
 
 function MarkedAnswer({ item }: { item: QuizItem }): ReactNode {
   const { t } = useTranslation("quiz");
@@ -90,7 +92,13 @@ export function QuizQuestion({
           </View>
           <AppText variant="heading">{item.question}</AppText>
           <Divider />
-          <AppText variant="ancientSmall">{item.sentenceText}</AppText>
+          <HighlightedText
+            isAncient
+            excerpt={{
+              text: item.sentenceText,
+              highlights: findQuotedSpans(item.question, item.sentenceText),
+            }}
+          />
         </Card>
         {isAnswered && (
           <Card onLayout={() => scrollRef.current?.scrollToEnd()}>
