@@ -17,15 +17,11 @@ import { IconButton } from "./icon-button";
 import { useSheetRegistration } from "./sheet-host";
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
+  // A shadow is invisible on dark cards, so there the border alone sets the sheet apart.
+  const borderColor = colorScheme === "dark" ? colors.outline : colors.hairline;
   return (
-    <View
-      style={[
-        style,
-        styles.background,
-        { backgroundColor: colors.surface, borderColor: colors.hairline },
-      ]}
-    />
+    <View style={[style, styles.background, { backgroundColor: colors.surface, borderColor }]} />
   );
 }
 
