@@ -7,6 +7,11 @@ import typescript from "typescript-eslint";
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 const UNSHIPPED_WORKSPACES = ["dev", "test", "bench"];
 const LEXICONS = { regex: "^@chiosa/grammar/analysis$", message: "Lexicons stay on the server." };
+const ROUTER_PUSH = {
+  object: "router",
+  property: "push",
+  message: "A double tap pushes the route twice. Use router.navigate.",
+};
 const NODE_BUILTINS = { regex: "^node:", message: "This code also runs on the phone." };
 /** The built-ins of tsconfig's `lib` that the phone's JavaScript engine does not implement. */
 const MISSING_IN_HERMES = [
@@ -55,7 +60,7 @@ export default defineConfig(
   {
     files: ["{mobile,contract,grammar}/**", "reader/src/{client,web-view}/**", "dev/app/**"],
     ignores: TEST_FILES,
-    rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
+    rules: { "no-restricted-properties": ["error", ROUTER_PUSH, ...MISSING_IN_HERMES] },
   },
   {
     files: [...TEST_FILES, "**/*.config.{ts,mts}", "**/*.{js,mjs,cjs}"],

@@ -52,7 +52,7 @@ export function ConstructionDetails({ sentence, construction, isHint }: Props): 
           variant="secondary"
           icon="library"
           label={t("construction.showAll")}
-          onPress={() => router.push({ pathname: "/lexicon/construction", params: { type } })}
+          onPress={() => router.navigate({ pathname: "/lexicon/construction", params: { type } })}
         />
       )}
     </>
