@@ -135,6 +135,18 @@ test("the photo stays with the passage", async ({ page }) => {
   await expect(page.getByRole("img", { name: "Foto 1 del testo" })).toBeVisible();
 });
 
+test("a tap enlarges the saved photo", async ({ page }) => {
+  await pickPhoto(page, LATIN_PHOTO);
+  await getButton(page, "Traduci").click();
+  await getButton(page, "Altre azioni").click();
+  await getButton(page, "Guarda la foto").click();
+  const photo = getButton(page, "Foto 1 del testo");
+  await photo.click();
+  await expect
+    .poll(async () => (await photo.boundingBox())!.width)
+    .toBeGreaterThan(2 * page.viewportSize()!.width);
+});
+
 test("a file that is not an image is named as such", async ({ page }) => {
   await pickPhoto(page, {
     name: "versione.jpg",
@@ -156,6 +168,7 @@ test("without camera permission, text is pasted and cleaned", async ({ page, con
   await expect(getTextField(page)).toHaveValue("Milites castra muniverunt.");
   await expect(page.getByLabel("Titolo (facoltativo)")).toHaveValue("Il campo dei Romani");
   await expect(page.getByLabel("Autore (facoltativo)")).toHaveValue("Cesare");
+  await expect(page.getByText("Il campo dei Romani · (Cesare)")).toBeVisible();
 });
 
 test("the mismatch warning switches the language", async ({ page }) => {
