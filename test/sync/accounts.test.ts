@@ -23,7 +23,7 @@ beforeEach(async () => {
   store.dispatch(formDraftsSlice.actions.setDraft({ key: `${passage.id}/study`, value: "La" }));
   await device.actions.attachPhotos(passage.id, ["file:///cache/photo.jpg"]);
   await device.actions.updatePassage(passage.id, { title: "Non inviato" });
-  await getSearchIndex(device.session).update();
+  await getSearchIndex(device.session).updateDocuments();
 });
 
 async function expireSession() {
@@ -63,7 +63,7 @@ test("another account on the same device sees and sends nothing of the first", a
   await device.synchronize();
 
   expect(JSON.stringify(device.getState())).not.toContain(passage.id);
-  expect((await getSearchIndex(device.session).update()).size).toBe(0);
+  expect((await getSearchIndex(device.session).updateDocuments()).size).toBe(0);
   expect(await device.session.repository.readPassage(passage.id)).toBeUndefined();
   expect(device.network.routeNames).not.toContain("updatePassage");
 });

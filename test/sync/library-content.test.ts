@@ -17,8 +17,8 @@ beforeEach(async () => {
   const user = await createUser();
   passage = await generateTestPassage(user.api);
   device = await startSyncedDevice(user);
-  await getSearchIndex(device.session).update();
-  await getLearningIndex(device.session).update();
+  await getSearchIndex(device.session).updateDocuments();
+  await getLearningIndex(device.session).updateDocuments();
   const sentenceId = passage.sentences[0]!.id;
   await device.actions.correctTranslation(passage.id, sentenceId, "La donzella ama la rosa.");
   await device.actions.correctWord(passage.id, sentenceId, 0, {
@@ -36,13 +36,13 @@ async function readExport() {
 }
 
 test.each(["donzella", "puellula"])("search finds the correction %s", async (query) => {
-  const documents = await getSearchIndex(device.session).update();
+  const documents = await getSearchIndex(device.session).updateDocuments();
   const results = searchLibrary(selectEntries(device.getState()), documents, splitQuery(query));
   expect(results).toMatchObject([{ id: passage.id }]);
 });
 
 test("the lexicon lists the corrected lemma in place of the model's", async () => {
-  const documents = await getLearningIndex(device.session).update();
+  const documents = await getLearningIndex(device.session).updateDocuments();
   const lemmas = buildLexicon(selectEntries(device.getState()), documents, "la").map(
     ({ lemma }) => lemma,
   );
@@ -50,11 +50,11 @@ test("the lexicon lists the corrected lemma in place of the model's", async () =
 });
 
 test("after a restart the index loads without reading a passage", async () => {
-  await getSearchIndex(device.session).update();
+  await getSearchIndex(device.session).updateDocuments();
   await device.restart();
   const readPassage = vi.spyOn(device.session.repository, "readPassage");
 
-  expect((await getSearchIndex(device.session).update()).size).toBe(1);
+  expect((await getSearchIndex(device.session).updateDocuments()).size).toBe(1);
   expect(readPassage).not.toHaveBeenCalled();
 });
 

@@ -105,11 +105,11 @@ test("a corrupt passage is replaced by the server's copy", async () => {
 });
 
 test("a corrupt search shard is rebuilt", async () => {
-  const expectedDocuments = await getSearchIndex(device.session).update();
+  const expectedDocuments = await getSearchIndex(device.session).updateDocuments();
   corruptRecords(/index\/search/);
   await device.restart();
 
-  expect(await getSearchIndex(device.session).update()).toEqual(expectedDocuments);
+  expect(await getSearchIndex(device.session).updateDocuments()).toEqual(expectedDocuments);
 });
 
 test("a long outbox is stored whole in records under 1 MB", async () => {

@@ -5,7 +5,6 @@ import { useFontScale } from "@/lib/hooks/use-font-scale";
 
 const GLYPHS = {
   account: "account-circle-outline",
-  add: "plus",
   addPhoto: "camera-plus-outline",
   back: "arrow-left",
   camera: "camera-outline",
@@ -17,10 +16,8 @@ const GLYPHS = {
   confirmed: "check-decagram-outline",
   construction: "format-underline",
   corrected: "pencil",
-  crop: "crop",
   delete: "trash-can-outline",
   doubtful: "help-circle-outline",
-  download: "cloud-download-outline",
   draft: "file-document-edit-outline",
   dropdown: "menu-down",
   edit: "pencil-outline",
@@ -69,7 +66,6 @@ const GLYPHS = {
   success: "check-circle-outline",
   sync: "cloud-sync-outline",
   table: "table",
-  textSize: "format-size",
   theme: "theme-light-dark",
   tutor: "chat-question-outline",
   undo: "undo",

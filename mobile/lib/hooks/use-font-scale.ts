@@ -11,7 +11,7 @@ export function useScaledWidth(): number {
   return useWindowDimensions().width / useFontScale();
 }
 
-/** True when a bar of the passage screen has no room for its full labels. */
+/** True when the window is too narrow, at this text size, for full labels and illustrations. */
 export function useIsCompact(): boolean {
   return useScaledWidth() < 330;
 }

@@ -19,10 +19,10 @@ export type IndexDefinition<Document> = {
 export type IndexDocuments<Document> = ReadonlyMap<string, Document>;
 
 export type PassageIndex<Document> = {
-  /** The result of the last `update`. Null before the first. */
+  /** The result of the last `updateDocuments`. Null before the first. */
   getDocuments: () => IndexDocuments<Document> | null;
   /** Loads the shards and rebuilds the outdated documents. Never rejects. */
-  update: () => Promise<IndexDocuments<Document>>;
+  updateDocuments: () => Promise<IndexDocuments<Document>>;
 };
 
 export type IndexGetter<Document> = (session: UserSession) => PassageIndex<Document>;
@@ -71,7 +71,7 @@ function createPassageIndex<Document>(
     return hasChanged;
   }
 
-  async function update(): Promise<IndexDocuments<Document>> {
+  async function updateDocuments(): Promise<IndexDocuments<Document>> {
     const entriesByShard = groupBy(selectEntries(store.getState()), ({ createdAt }) =>
       getIndexShardKey(name, createdAt),
     );
@@ -86,7 +86,7 @@ function createPassageIndex<Document>(
     return documents;
   }
 
-  return { getDocuments: () => documents, update: () => enqueue(update) };
+  return { getDocuments: () => documents, updateDocuments: () => enqueue(updateDocuments) };
 }
 
 /** Returns a getter that creates the index once for each session. */

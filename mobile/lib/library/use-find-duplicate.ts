@@ -13,7 +13,7 @@ export function useFindDuplicate(): DuplicateFinder {
   const session = useUserSession();
   return useCallback(
     async (language, text) => {
-      const documents = await getSearchIndex(session).update();
+      const documents = await getSearchIndex(session).updateDocuments();
       const entries = selectEntries(session.store.getState());
       const duplicate = findDuplicate(entries, documents, { language, text });
       return duplicate && createPassageLink(duplicate);

@@ -11,7 +11,7 @@ export function useIndexDocuments<Document>(
   const entries = useUserSelector(selectEntries);
   const [documents, setDocuments] = useState(index.getDocuments);
   useEffect(() => {
-    void index.update().then(setDocuments);
+    void index.updateDocuments().then(setDocuments);
   }, [index, entries]);
   return documents;
 }

@@ -8,6 +8,6 @@ export function useLearningIndexPrebuild(): void {
   const session = useUserSession();
   const missingCount = useUserSelector(selectMissingCount);
   useEffect(() => {
-    if (missingCount > 0) void getLearningIndex(session).update();
+    if (missingCount > 0) void getLearningIndex(session).updateDocuments();
   }, [session, missingCount]);
 }

@@ -82,7 +82,7 @@ export function AnswerDock({
   );
 }
 
-/** Takes the place of `AnswerDock` when there is nothing to type. */
+/** Replaces `AnswerDock` when there is nothing to type. */
 export function ActionDock({ children }: PropsWithChildren): ReactNode {
   return <View style={[styles.dock, styles.actions]}>{children}</View>;
 }

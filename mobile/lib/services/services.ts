@@ -46,7 +46,7 @@ export type PhotoStore = {
 export type FileSharer = {
   /** Renders `html` as an A4 PDF and opens the share sheet. */
   sharePdf: (fileName: string, html: string) => Promise<void>;
-  /** `writeContent` appends the file piece by piece, so a large export is never whole in memory. */
+  /** `writeContent` appends the file in chunks, so a large export is never whole in memory. */
   shareJson: (
     fileName: string,
     writeContent: (append: (chunk: string) => void) => Promise<void>,

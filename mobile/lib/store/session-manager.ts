@@ -114,7 +114,7 @@ export function createSessionManager(dependencies: StoreDependencies): SessionMa
     queryClient.removeQueries();
   }
 
-  async function open(): Promise<void> {
+  async function openStore(): Promise<void> {
     await closeSession();
     await upgradeFormat(storage);
     // Unreadable settings must not lock the library: the defaults then apply, and are not written.
@@ -176,7 +176,7 @@ export function createSessionManager(dependencies: StoreDependencies): SessionMa
     open: (initialConditions) =>
       enqueue(async () => {
         setConditions((await initialConditions) ?? {});
-        await open();
+        await openStore();
       }).catch(reportStorageError),
     close: () =>
       enqueue(async () => {

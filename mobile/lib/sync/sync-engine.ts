@@ -68,7 +68,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   /** Resolves to the delay before the next cycle, in milliseconds. */
-  async function synchronize(): Promise<number> {
+  async function runSyncSteps(): Promise<number> {
     const [deferral] = await enqueuePush(() =>
       pushMutations(context, store.getState().outbox.pending),
     );
@@ -91,7 +91,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
       let failure: SyncStatus["failure"] = null;
       let delayMs: number;
       try {
-        delayMs = await synchronize();
+        delayMs = await runSyncSteps();
         failureCount = 0;
       } catch (error) {
         failure = classifyFailure(error);

@@ -25,7 +25,7 @@ type Props = {
   onSelect: (selection: Selection) => void;
 };
 
-/** The word's place in its sentence. Linked words look as they do in the text above the sheet. */
+/** The word's syntactic role in its sentence. Linked words look as they do in the text above the sheet. */
 export function WordSyntax({ sentence, word, isHint, onSelect }: Props): ReactNode {
   const { t } = useTranslation("word");
   const containsWord = ({ tokenIndexes }: { tokenIndexes: number[] }): boolean =>

@@ -9,9 +9,9 @@ const TRANSCRIPT = addPage({ pages: [], text: "" }, createCapturedPage(PAGE, "pa
 const getSpellings = (transcript) => findDoubtfulWords(transcript).map((word) => word.span.text);
 
 describe("findDoubtfulWords", () => {
-  it("gives a hyphenated word both of its pieces", () => {
-    const [{ pieces }] = findDoubtfulWords(TRANSCRIPT);
-    expect(pieces.map(({ word }) => word.text)).toEqual(["muni-", "verunt"]);
+  it("gives a hyphenated word both of its regions", () => {
+    const [{ regions }] = findDoubtfulWords(TRANSCRIPT);
+    expect(regions.map(({ word }) => word.text)).toEqual(["muni-", "verunt"]);
   });
 
   it("omits a word that was changed in the text", () => {

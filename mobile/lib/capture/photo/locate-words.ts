@@ -1,7 +1,7 @@
 import { joinLines, type TextSpan } from "@chiosa/grammar";
 import { diffArrays } from "diff";
 
-/** One whitespace-separated piece of a line. `offset` is its position in the rejoined word. */
+/** One whitespace-separated part of a line. `offset` is its position in the rejoined word. */
 export type WordFragment = { text: string; lineIndex: number; offset: number };
 /** A word hyphenated at the end of a line has more than one fragment. */
 type PrintedWord = { text: string; fragments: WordFragment[] };

@@ -9,11 +9,11 @@ import { usePageImageUri } from "./use-page-images";
 /** Around the word's box, as a fraction of its height: accents often lie outside the box. */
 const MARGIN_RATIO = 0.15;
 
-function PieceImage({
+function RegionImage({
   page,
   word: { box },
   height,
-}: DoubtfulWord["pieces"][number] & { height: number }): ReactNode {
+}: DoubtfulWord["regions"][number] & { height: number }): ReactNode {
   const uri = usePageImageUri(page.fileName);
   const margin = box.height * MARGIN_RATIO;
   const cropWidth = box.width + 2 * margin;
@@ -32,12 +32,12 @@ function PieceImage({
   );
 }
 
-/** The piece of the photo in which `word` is printed. */
+/** The part of the photo in which `word` is printed. */
 export function WordImage({ word, height }: { word: DoubtfulWord; height: number }): ReactNode {
   return (
     <View aria-hidden style={[styles.paper, { height }]}>
-      {word.pieces.map((piece, index) => (
-        <PieceImage key={index} {...piece} height={height} />
+      {word.regions.map((region, index) => (
+        <RegionImage key={index} {...region} height={height} />
       ))}
     </View>
   );

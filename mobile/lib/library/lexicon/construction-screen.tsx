@@ -9,7 +9,7 @@ import { getLearningIndex } from "../learning-index";
 import { useIndexDocuments } from "../use-index-documents";
 import { describeUsage } from "./describe-usage";
 import { listConstructions } from "./lexicon";
-import { NotMet } from "./not-met";
+import { NoOccurrences } from "./no-occurrences";
 import { OccurrenceList } from "./occurrence-list";
 
 export function ConstructionScreen({ type }: { type: string }): ReactNode {
@@ -23,7 +23,7 @@ export function ConstructionScreen({ type }: { type: string }): ReactNode {
     <Screen>
       <TopBar />
       {!documents && <LoadingState />}
-      {documents && !item && <NotMet />}
+      {documents && !item && <NoOccurrences />}
       {item && (
         <OccurrenceList
           header={

@@ -14,7 +14,7 @@ import { getLearningIndex } from "../learning-index";
 import { useIndexDocuments } from "../use-index-documents";
 import { describeUsage } from "./describe-usage";
 import { buildLexicon, type LexiconItem } from "./lexicon";
-import { NotMet } from "./not-met";
+import { NoOccurrences } from "./no-occurrences";
 import { OccurrenceList } from "./occurrence-list";
 
 function LemmaHeader({ item }: { item: LexiconItem }): ReactNode {
@@ -55,7 +55,7 @@ export function LemmaScreen({ language, lemma }: { language: Language; lemma: st
     <Screen>
       <TopBar />
       {!documents && <LoadingState />}
-      {documents && !item && <NotMet />}
+      {documents && !item && <NoOccurrences />}
       {item && (
         <OccurrenceList
           header={<LemmaHeader item={item} />}

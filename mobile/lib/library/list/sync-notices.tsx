@@ -30,7 +30,7 @@ function OutboxRow({ count, hasRefusals }: { count: number; hasRefusals: boolean
   );
 }
 
-/** Everything about sync that the student should know. Nothing shows while all is well. */
+/** Sync failures, download progress and waiting edits. Empty when there are none. */
 export function SyncNotices(): ReactNode {
   const { t } = useTranslation("library");
   const isOnline = useUserSelector(selectIsOnline);

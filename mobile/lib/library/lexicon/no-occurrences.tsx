@@ -7,12 +7,12 @@ import { ScreenScroll } from "@/lib/components/screen";
 import { DownloadNotice } from "../download-notice";
 
 /** For a lemma or construction that no passage on the device holds, such as after a deletion. */
-export function NotMet(): ReactNode {
+export function NoOccurrences(): ReactNode {
   const { t } = useTranslation("library");
   return (
     <ScreenScroll>
       <DownloadNotice />
-      <EmptyState mood="puzzled" title={t("lexicon.notMet")}>
+      <EmptyState mood="puzzled" title={t("lexicon.noOccurrences")}>
         <Button label={t("lexicon.open")} onPress={() => router.dismissTo("/lexicon")} />
       </EmptyState>
     </ScreenScroll>
