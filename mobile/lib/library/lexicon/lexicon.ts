@@ -1,11 +1,11 @@
 import {
   createSearchKey,
-  removeDiacritics,
   type ConstructionType,
   type Language,
   type PartOfSpeech,
 } from "@chiosa/grammar";
 import { groupBy } from "@chiosa/grammar/collections";
+import { sortByLemma } from "@/lib/word/sort-by-lemma";
 import type { CatalogEntry } from "../../store/catalog-entry";
 import type { LearningDocument, LemmaUse } from "../learning-index";
 import type { IndexDocuments } from "../passage-index";
@@ -67,10 +67,7 @@ export function buildLexicon(
 export function sortLexicon(items: LexiconItem[], order: LexiconOrder): LexiconItem[] {
   if (order === "recency") return items;
   if (order === "frequency") return [...items].sort((first, second) => second.count - first.count);
-  return items
-    .map((item) => ({ item, letters: removeDiacritics(item.lemma).toLowerCase() }))
-    .sort((first, second) => (first.letters < second.letters ? -1 : 1))
-    .map(({ item }) => item);
+  return sortByLemma(items, ({ lemma }) => lemma);
 }
 
 const searchKeys = new WeakMap<LexiconItem, string>();

@@ -1,5 +1,5 @@
 import { getVocabularyKey, type Passage, type Token } from "@chiosa/contract";
-import { removeDiacritics } from "@chiosa/grammar";
+import { sortByLemma } from "@/lib/word/sort-by-lemma";
 
 export const VOCABULARY_ORDERS = ["text", "alphabetical", "frequency"] as const;
 export type VocabularyOrder = (typeof VOCABULARY_ORDERS)[number];
@@ -38,12 +38,6 @@ export function listVocabularyItems(
 
   const items = [...itemsByKey.values()];
   if (order === "frequency") items.sort((first, second) => second.count - first.count);
-  if (order === "alphabetical") {
-    items.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-  }
+  if (order === "alphabetical") return sortByLemma(items, ({ token }) => token.lemma);
   return items;
-}
-
-function getSortKey({ token }: VocabularyItem): string {
-  return removeDiacritics(token.lemma).toLowerCase().replace("-", "");
 }
