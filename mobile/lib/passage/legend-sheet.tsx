@@ -4,10 +4,10 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
+import { Field } from "@/lib/components/field";
 import { Sheet } from "@/lib/components/sheet";
 import { SPACING } from "@/lib/theme/theme";
 import { ConstructionLine } from "@/lib/word/construction/construction-line";
-import { Field } from "@/lib/word/field";
 import { HIGHLIGHTS } from "@/lib/word/selection";
 import { WORD_MARKS, WordText } from "@/lib/word/word-text";
 

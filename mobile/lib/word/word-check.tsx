@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/lib/components/app-text";
 import { Badge } from "@/lib/components/badge";
 import { Button } from "@/lib/components/button";
+import { Field } from "@/lib/components/field";
 import type { IconName } from "@/lib/components/icon";
 import { Notice } from "@/lib/components/notice";
 import type { Tone } from "@/lib/theme/theme";
 import { findVocabularyEntry, type AnalyzedWord, type WordStatus } from "./analyzed-word";
-import { Field } from "./field";
 import { ReadingLine } from "./reading-line";
 
 const STATUS_APPEARANCE: Record<WordStatus, { tone: Tone; icon: IconName }> = {

@@ -3,8 +3,8 @@ import { describeFeature, FEATURE_NAME_TERMS, FEATURE_NAMES, type Language } fro
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/lib/components/app-text";
+import { Field, FieldRow } from "@/lib/components/field";
 import type { AnalyzedWord } from "./analyzed-word";
-import { Field, FieldRow } from "./field";
 import { formatParadigm } from "./format-paradigm";
 import { ReadingLine } from "./reading-line";
 

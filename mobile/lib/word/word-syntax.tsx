@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
+import { Field, FieldRow, WrappingRow } from "@/lib/components/field";
 import { Touchable } from "@/lib/components/touchable";
 import { SPACING } from "@/lib/theme/theme";
 import {
@@ -14,7 +15,6 @@ import {
   type AnalyzedWord,
 } from "./analyzed-word";
 import { ConstructionChips } from "./construction/construction-chips";
-import { Field, FieldRow, WrappingRow } from "./field";
 import type { Highlight, Selection } from "./selection";
 import { WordText } from "./word-text";
 

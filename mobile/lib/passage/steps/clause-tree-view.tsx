@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
+import { WrappingRow } from "@/lib/components/field";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { capitalize } from "@/lib/i18n/capitalize";
 import { RADIUS, SPACING } from "@/lib/theme/theme";
-import { WrappingRow } from "@/lib/word/field";
 import { quoteTokens } from "../text/written-words";
 import { buildClauseTree, formatDegree, type ClauseNode } from "./clause-tree";
 

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { Divider } from "@/lib/components/card";
+import { Field, WrappingRow } from "@/lib/components/field";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { RADIUS, SPACING } from "@/lib/theme/theme";
 import { describeParse, joinSurfaces } from "@/lib/word/analyzed-word";
-import { Field, WrappingRow } from "@/lib/word/field";
 import { TranslationBadge, TranslationText } from "../translation-text";
 import { ClauseTreeView } from "./clause-tree-view";
 import {

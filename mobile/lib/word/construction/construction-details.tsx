@@ -7,10 +7,10 @@ import { View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
 import { ProvenanceBadge } from "@/lib/components/badge";
 import { Button } from "@/lib/components/button";
+import { Field } from "@/lib/components/field";
 import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { capitalize } from "@/lib/i18n/capitalize";
 import { quoteTokens } from "@/lib/passage/text/written-words";
-import { Field } from "../field";
 import { ConstructionLine } from "./construction-line";
 
 export function ConstructionTitle({ construction }: { construction: Construction }): ReactNode {

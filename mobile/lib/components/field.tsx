@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/lib/components/app-text";
+import { AppText } from "./app-text";
 import { capitalize } from "@/lib/i18n/capitalize";
 import { SPACING } from "@/lib/theme/theme";
 
