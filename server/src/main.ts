@@ -1,7 +1,8 @@
 // The production entry point.
+import { Worker } from "node:worker_threads";
 import closeWithGrace from "close-with-grace";
+import { createRemoteModel } from "./model/model-channel";
 import { modelSettingsSchema } from "./model/model-settings";
-import { createVendorModel } from "./model/vendor-model";
 import { createServer } from "./server";
 import { exitWithStartupError, parseSettings, serverSettingsSchema } from "./settings";
 
@@ -9,9 +10,12 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startServer(): Promise<void> {
   const settings = parseSettings(serverSettingsSchema.and(modelSettingsSchema), process.env);
+  const modelThread = new Worker(new URL("model-thread.js", import.meta.url), {
+    workerData: settings,
+  });
   const { app } = await createServer({
     settings,
-    model: createVendorModel(settings),
+    model: createRemoteModel(settings.MODEL_NAME, modelThread),
     maxModelConcurrency: settings.MODEL_MAX_CONCURRENCY,
     receiptVerifier: null,
   });
