@@ -9,6 +9,7 @@ import { createSerialTask } from "./serial-task";
 const POLL_INTERVAL_MS = 1000;
 /** Bounds memory only. Runs mostly wait, and the model scheduler limits their calls. */
 const MAX_ACTIVE_RUNS = 200;
+const RUN_POOL_SIZE = 2;
 
 export type Worker = {
   /** Call it after committing a run, so that the run starts without waiting for the next poll. */
@@ -19,9 +20,14 @@ export type Worker = {
 
 type ActiveRun = { run: RunRow; controller: AbortController; execution: Promise<void> };
 
-export function startWorker(context: ServerContext): Worker {
-  const { jobQueue, settings, logger } = context;
-  // On the shared pool, a burst of requests could delay a heartbeat until its leases expired.
+export function startWorker(serverContext: ServerContext): Worker {
+  const { jobQueue, settings, logger } = serverContext;
+  // On the shared pool, the transactions of a burst of runs would take every connection.
+  const context = {
+    ...serverContext,
+    database: openDatabase(settings.DATABASE_URL, RUN_POOL_SIZE),
+  };
+  // Behind those transactions, a heartbeat could wait until its leases expired.
   const heartbeatDatabase = openDatabase(settings.DATABASE_URL, 1);
   const activeRuns = new Map<string, ActiveRun>();
   let isStopped = false;
@@ -82,6 +88,7 @@ export function startWorker(context: ServerContext): Worker {
           await requeueRun(context, run).catch(logError);
         }),
       );
+      await context.database.$client.end();
     },
   };
 }

@@ -15,12 +15,17 @@ const UNSUPPORTED_KEYWORDS = [
   "maxItems",
 ];
 
+const jsonSchemas = new WeakMap<z.ZodType, Record<string, unknown>>();
+
 function toStrictJsonSchema(schema: z.ZodType): Record<string, unknown> {
+  const cachedSchema = jsonSchemas.get(schema);
+  if (cachedSchema) return cachedSchema;
   const { $schema, ...jsonSchema } = z.toJSONSchema(schema, {
     override: (context) => {
       for (const keyword of UNSUPPORTED_KEYWORDS) delete context.jsonSchema[keyword];
     },
   });
+  jsonSchemas.set(schema, jsonSchema);
   return jsonSchema;
 }
 
