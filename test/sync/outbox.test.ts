@@ -86,6 +86,25 @@ test("a deferred edit holds back only its own passage", async () => {
   expect(pendingTypes).toEqual(["update", "correct_translation"]);
 });
 
+test("an edit begun before another device's edit arrived does not overwrite it", async () => {
+  const otherDevice = await startSyncedDevice(user);
+  const [winningText, losingText] = [createUniqueText(), createUniqueText()];
+  await otherDevice.actions.editSource(passage.id, { language: "la", sourceText: winningText });
+  await otherDevice.synchronize();
+  await device.synchronize();
+  await device.actions.saveDraft({
+    ...passage,
+    sourceText: losingText,
+    baseSourceText: passage.sourceText,
+  });
+  await device.synchronize();
+
+  expect((await device.readPassages()).map(({ sourceText }) => sourceText)).toEqual([
+    losingText,
+    winningText,
+  ]);
+});
+
 test("the loser of two source edits is kept as a draft", async () => {
   const otherDevice = await startSyncedDevice(user);
   const [winningText, losingText] = [createUniqueText(), createUniqueText()];

@@ -1,6 +1,6 @@
 import type { Passage } from "@chiosa/contract";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { ConfirmDialog } from "@/lib/components/confirm-dialog";
@@ -22,7 +22,7 @@ function DraftEditor({ passage, form }: EditorProps): ReactNode {
   const submission = useSubmission({
     passageId: passage.id,
     form,
-    onSaved: () => form.resetForm(form.values),
+    onSaved: form.markSaved,
     openRoute: (href) => router.dismissTo(href),
   });
   return (
@@ -54,10 +54,18 @@ function RevisionEditor({ passage, form }: EditorProps): ReactNode {
 export function EditSourceScreen({ passage }: { passage: Passage }): ReactNode {
   const { t } = useTranslation("capture");
   const { id, sourceText, language, title, author } = passage;
-  const savedValues = { sourceText, language, title, author };
+  const savedValues = { sourceText, baseSourceText: sourceText, language, title, author };
   const form = useSourceForm(`${id}:source`, savedValues);
   const [isConfirmingRevert, setIsConfirmingRevert] = useState(false);
   const Editor = passage.countedWeek === null ? DraftEditor : RevisionEditor;
+
+  // The text can be saved while the editor stays open, as when the paywall interrupts.
+  const { values, setValue } = form;
+  const isBaseOutdated =
+    values.sourceText.trim() === sourceText && values.baseSourceText !== sourceText;
+  useEffect(() => {
+    if (isBaseOutdated) setValue("baseSourceText", sourceText);
+  }, [isBaseOutdated, sourceText, setValue]);
 
   return (
     <Screen>

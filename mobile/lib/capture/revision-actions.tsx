@@ -34,7 +34,7 @@ export function RevisionActions({
 
   async function saveRevision(): Promise<void> {
     await saveDraft({ ...values, id: passage.id });
-    form.resetForm(values);
+    form.markSaved();
     if (!isOnline) showToast(t("edit.savedOffline"));
     goBack();
   }

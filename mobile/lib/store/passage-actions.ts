@@ -14,7 +14,11 @@ import { selectEntriesById } from "./selectors";
 import type { SlicePersistence } from "./slice-persistence";
 import { localSlice, outboxSlice, type UserStore } from "./user-slices";
 
-export type PassageInput = PassageSource & { id: string; title?: string; author?: string };
+type SourceEdit = PassageSource & {
+  /** The text from which the student started editing. Defaults to the stored text. */
+  baseSourceText?: string;
+};
+export type PassageInput = SourceEdit & { id: string; title?: string; author?: string };
 
 /**
  * `createAndGenerate`, `generate` and `refreshPassage` need the server and reject with an
@@ -27,7 +31,7 @@ export type PassageActions = {
   saveDraft: (input: PassageInput) => Promise<void>;
   generate: (id: string) => Promise<void>;
   updatePassage: (id: string, details: PassageDetails) => Promise<void>;
-  editSource: (id: string, source: PassageSource) => Promise<void>;
+  editSource: (id: string, source: SourceEdit) => Promise<void>;
   deletePassage: (id: string) => Promise<void>;
   correctWord: (
     passageId: string,
@@ -88,18 +92,20 @@ export function createPassageActions(options: ActionOptions): PassageActions {
     return passage;
   }
 
-  async function editSource(id: string, input: PassageSource): Promise<void> {
+  async function editSource(id: string, input: SourceEdit): Promise<void> {
     const source = sourceSchema.parse(input);
     const passage = await readOrDownloadPassage(id);
-    if (passage.sourceText === source.sourceText && passage.language === source.language) return;
-    await enqueueMutation(id, { type: "edit_source", source, baseSourceText: passage.sourceText });
+    const { baseSourceText = passage.sourceText } = input;
+    const isTextUnchanged = [baseSourceText, passage.sourceText].includes(source.sourceText);
+    if (isTextUnchanged && passage.language === source.language) return;
+    await enqueueMutation(id, { type: "edit_source", source, baseSourceText });
   }
 
   async function saveDraft({ id, ...input }: PassageInput): Promise<void> {
     const draft = draftSchema.parse(input);
     const entry = selectEntriesById(store.getState()).get(id);
     if (!entry) return enqueueMutation(id, { type: "create", draft });
-    await editSource(id, draft);
+    await editSource(id, input);
     if (draft.title !== entry.title || draft.author !== entry.author) {
       await updatePassage(id, draft);
     }

@@ -10,6 +10,8 @@ import { z } from "zod";
 
 export const sourceValuesSchema = z.object({
   sourceText: sourceTextSchema,
+  /** Stored with the form, so that an edit synced in the meantime is seen as a conflict. */
+  baseSourceText: z.string().optional(),
   language: languageSchema,
   title: titleSchema,
   author: authorSchema,

@@ -17,7 +17,7 @@ type Details = Pick<SourceValues, "title" | "author">;
 
 export type SourceForm = Pick<
   UseFormReturn<SourceValues>,
-  "control" | "handleSubmit" | "setFocus"
+  "control" | "handleSubmit" | "setFocus" | "setValue"
 > & {
   values: SourceValues;
   problem: SourceProblem | null;
@@ -33,6 +33,8 @@ export type SourceForm = Pick<
   offerDetails: (details: Details) => void;
   /** Shows `values` and removes the stored draft. */
   resetForm: (values: SourceValues) => void;
+  /** Makes the current text the base of any further edit, and removes the stored draft. */
+  markSaved: () => void;
 };
 
 /** The form of a passage's source. What is typed is stored under `draftKey` until `resetForm`. */
@@ -91,6 +93,7 @@ export function useSourceForm(draftKey: string, initialValues: SourceValues): So
     control,
     handleSubmit,
     setFocus,
+    setValue,
     values,
     problem: findSourceProblem(values),
     lastPaste: paste?.text === values.sourceText ? paste : null,
@@ -100,5 +103,6 @@ export function useSourceForm(draftKey: string, initialValues: SourceValues): So
     appendPastedText,
     offerDetails,
     resetForm,
+    markSaved: () => resetForm({ ...values, baseSourceText: values.sourceText.trim() }),
   };
 }
