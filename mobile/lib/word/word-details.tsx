@@ -50,7 +50,7 @@ export function WordDetails({ passage, sentence, word, isHint, onSelect }: Props
       {isDoubtful && check}
       <WordSyntax sentence={sentence} word={word} isHint={isHint} onSelect={onSelect} />
       <Divider />
-      <WordMorphology language={language} word={word} entry={entry} />
+      {hasOpened && <WordMorphology language={language} word={word} entry={entry} />}
       {hasOpened && !isDoubtful && check}
       {hasOpened && !isHint && <LemmaPassagesLink passage={passage} lemma={linkedLemma} />}
     </>

@@ -1,5 +1,5 @@
 import type { PassageStatus } from "@chiosa/contract";
-import type { PropsWithChildren, ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/lib/components/app-text";
@@ -34,67 +34,92 @@ type Props = PropsWithChildren<{
   onOpenMenu: (entry: CatalogEntry) => void;
 }>;
 
-/** `children` replace the opening words under the title. */
-export function PassageRow(props: Props): ReactNode {
-  const { entry, dateFormat, isGenerated, onPress, onOpenMenu, children } = props;
+function ScoreBadge({ score }: { score: number }): ReactNode {
   const { t } = useTranslation("library");
-  const { colors } = useTheme();
+  return <Badge label={t("row.score", { score })} icon="study" tone={getScoreTone(score)} />;
+}
+
+// Memoized, like the menu button: a keystroke in the search usually changes only the excerpt.
+const RowDetails = memo(function RowDetails({
+  entry,
+  dateFormat,
+  isGenerated,
+}: Pick<Props, "entry" | "dateFormat" | "isGenerated">): ReactNode {
+  const { t } = useTranslation("library");
   const isWaiting = useUserSelector((state) =>
     selectWaitingMutations(state).some(({ passageId }) => passageId === entry.id),
   );
   const isCompact = useIsCompact();
-  const prefetchPassage = usePassagePrefetch(entry.id);
   const { status, lastScore } = entry;
-  const title = getDisplayTitle(entry);
   const details = [
     entry.author,
     formatDate(entry.createdAt, dateFormat),
     status === "ready" && t(isNotDownloaded(entry) ? "row.notDownloaded" : "status.ready"),
   ];
-  const scoreBadge = lastScore !== null && (
-    <Badge
-      label={t("row.score", { score: lastScore })}
-      icon="study"
-      tone={getScoreTone(lastScore)}
+  return (
+    <View style={styles.details}>
+      <LanguageBadge language={entry.language} />
+      <AppText variant="caption" color="textMuted" style={styles.shrinking}>
+        {details.filter(Boolean).join(" · ")}
+      </AppText>
+      {status !== "ready" && <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} />}
+      {isCompact && lastScore !== null && <ScoreBadge score={lastScore} />}
+      {isWaiting && <Badge label={t("row.pending")} icon="sync" tone="warning" />}
+      {isGenerated && <ProvenanceBadge provenance="generated" />}
+    </View>
+  );
+});
+
+const RowMenuButton = memo(function RowMenuButton({
+  entry,
+  onOpenMenu,
+}: Pick<Props, "entry" | "onOpenMenu">): ReactNode {
+  const { t } = useTranslation("library");
+  const { colors } = useTheme();
+  return (
+    <IconButton
+      icon="more"
+      label={t("row.menu", { title: getDisplayTitle(entry) })}
+      color={colors.textMuted}
+      onPress={() => onOpenMenu(entry)}
     />
   );
+});
+
+/** `children` replace the opening words under the title. */
+export function PassageRow(props: Props): ReactNode {
+  const { entry, dateFormat, isGenerated, onPress, onOpenMenu, children } = props;
+  const { t } = useTranslation("library");
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const prefetchPassage = usePassagePrefetch(entry.id);
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
       <Touchable role="link" onPressIn={prefetchPassage} onPress={onPress} style={styles.content}>
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrinking}>
-            {title}
+            {getDisplayTitle(entry)}
           </AppText>
           {entry.isFavorite && (
             <View role="img" aria-label={t("row.favorite")}>
               <Icon name="favorite" size={17} color={colors.accent} />
             </View>
           )}
-          {!isCompact && scoreBadge && <View style={styles.score}>{scoreBadge}</View>}
+          {!isCompact && entry.lastScore !== null && (
+            <View style={styles.score}>
+              <ScoreBadge score={entry.lastScore} />
+            </View>
+          )}
         </View>
         {children ?? (
           <AppText variant="ancientSmall" color="textMuted" numberOfLines={1}>
             {entry.opening}
           </AppText>
         )}
-        <View style={styles.details}>
-          <LanguageBadge language={entry.language} />
-          <AppText variant="caption" color="textMuted" style={styles.shrinking}>
-            {details.filter(Boolean).join(" · ")}
-          </AppText>
-          {status !== "ready" && <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} />}
-          {isCompact && scoreBadge}
-          {isWaiting && <Badge label={t("row.pending")} icon="sync" tone="warning" />}
-          {isGenerated && <ProvenanceBadge provenance="generated" />}
-        </View>
+        <RowDetails entry={entry} dateFormat={dateFormat} isGenerated={isGenerated} />
       </Touchable>
-      <IconButton
-        icon="more"
-        label={t("row.menu", { title })}
-        color={colors.textMuted}
-        onPress={() => onOpenMenu(entry)}
-      />
+      <RowMenuButton entry={entry} onOpenMenu={onOpenMenu} />
     </View>
   );
 }
