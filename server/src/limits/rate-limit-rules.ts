@@ -30,6 +30,7 @@ export const RATE_LIMIT_RULES = {
   mailPerIpAddress: createQuarterHourRule(500),
   // The subject of the rules below is a user id.
   receipt: createQuarterHourRule(60),
+  creation: createDailyRule(2000, "versioni salvate"),
   generation: createDailyRule(100, "nuove analisi"),
   regeneration: createDailyRule(20, "analisi ripetute"),
   scoring: createDailyRule(500, "correzioni"),

@@ -7,6 +7,7 @@ import { withUserLock } from "../db/user-lock";
 import { startGeneration } from "../generation/start-generation";
 import { HttpError } from "../http/http-error";
 import type { RouteInput } from "../http/router";
+import { enforceRateLimit } from "../limits/rate-limits";
 import { findOwnedPassage, insertPassage } from "./passage-rows";
 
 async function hasTombstone(
@@ -37,6 +38,7 @@ export function createPassage(
     const existing = await findOwnedPassage(transaction, userId, id);
     if (existing) return existing;
     if (await hasTombstone(transaction, userId, id)) throw new HttpError("not_found");
+    await enforceRateLimit(transaction, "creation", userId);
     const draft = await insertPassage(transaction, {
       id,
       userId,

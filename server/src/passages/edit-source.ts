@@ -7,6 +7,7 @@ import type { JobQueue } from "../generation/job-queue";
 import { isRegeneration, startGeneration } from "../generation/start-generation";
 import { HttpError } from "../http/http-error";
 import type { RouteInput } from "../http/router";
+import { enforceRateLimit } from "../limits/rate-limits";
 import {
   findOwnedPassage,
   getOwnedPassage,
@@ -52,6 +53,7 @@ export function editSource(
       return { passage };
     }
     if (baseSourceText !== passage.sourceText) {
+      await enforceRateLimit(transaction, "creation", userId);
       const { title, author } = passage;
       const draft = { id: mutationId, userId, title, author, ...source };
       return { passage, conflictDraft: await insertPassage(transaction, draft) };
